@@ -1,0 +1,6 @@
+module.exports = {
+  transform: { '\\.ts$': ['ts-jest', { diagnostics: false }] },
+  testMatch: ['<rootDir>/src/**/*.spec.ts', '<rootDir>/test/**/*.e2e-spec.ts'],
+  moduleNameMapper: { '^@countdown/core$': '<rootDir>/../core/src' },
+  testTimeout: 60_000,
+};

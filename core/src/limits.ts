@@ -1,0 +1,23 @@
+export const LIMITS = {
+  requestBytes: 64 * 1024,
+  tripsPerAccount: 500,
+  companionsPerAccount: 100,
+  travellersPerTrip: 30,
+  tripDays: 30,
+  firstYear: 1900,
+  lastYear: 2100,
+  passwordMinCharacters: 8,
+  passwordMaxBytes: 72,
+  tripName: 60,
+  destinationCity: 100,
+  personName: 40,
+  slotTitle: 80,
+  slotNotes: 1000,
+  question: 500,
+  freeQuestions: 5,
+  freeGenerations: 1,
+  premiumQuestionsPerDay: 100,
+  /** The server gives up first, so nothing that the app calls timed out is charged. */
+  serverWorkMs: 25_000,
+  appRequestMs: 30_000,
+} as const;

@@ -1,0 +1,5 @@
+export * from './calendar';
+export * from './countdown';
+export * from './formats';
+export * from './moments';
+export * from './zones';
