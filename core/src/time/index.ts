@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './clocks';
 export * from './countdown';
 export * from './formats';
 export * from './moments';
