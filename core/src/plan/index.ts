@@ -1,1 +1,2 @@
+export * from './move';
 export * from './parts';

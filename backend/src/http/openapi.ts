@@ -1,0 +1,34 @@
+import { errorSchema } from '@countdown/core';
+import { applyDecorators, HttpCode, type INestApplication } from '@nestjs/common';
+import { ApiResponse, DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { cleanupOpenApiDoc } from 'nestjs-zod';
+import * as z from 'zod';
+
+const describe = (schema: z.ZodType): object => z.toJSONSchema(schema, { target: 'openapi-3.0' });
+
+/** Sets a route's status and describes its reply. */
+export const Replies = (status: number, schema?: z.ZodType): MethodDecorator =>
+  applyDecorators(
+    HttpCode(status),
+    ApiResponse({ status, schema: schema && describe(schema) }),
+    ApiResponse({ status: 'default', description: 'An error', schema: describe(errorSchema) }),
+  );
+
+export function serveOpenApi(app: INestApplication): void {
+  const about = new DocumentBuilder()
+    .setTitle('Vacation Countdown API')
+    .setVersion('1')
+    .addBearerAuth()
+    .addSecurityRequirements('bearer')
+    .build();
+  SwaggerModule.setup(
+    'openapi',
+    app,
+    () => cleanupOpenApiDoc(SwaggerModule.createDocument(app, about)),
+    {
+      ui: false,
+      raw: ['json'],
+      jsonDocumentUrl: 'openapi.json',
+    },
+  );
+}

@@ -1,0 +1,4 @@
+import { exitWith } from './operator-error';
+import { startServer } from './start-server';
+
+startServer().catch(exitWith);
