@@ -1,3 +1,4 @@
+export * from './countdown';
 export * from './countries';
 export * from './export';
 export * from './limits';

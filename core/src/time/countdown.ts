@@ -33,9 +33,15 @@ export function phaseAt(trip: TripMoments, nowMs: number): Phase {
 export const targetAt = (trip: TripMoments, nowMs: number): number =>
   nowMs < trip.departureMs ? trip.departureMs : trip.returnMs;
 
-/** Real elapsed time, rounded down; all zeros once the trip has finished. */
-export function timeLeft(trip: TripMoments, nowMs: number): TimeLeft {
-  const ms = Math.max(0, targetAt(trip, nowMs) - nowMs);
+/** Zero once the trip has finished. */
+export const msLeft = (trip: TripMoments, nowMs: number): number =>
+  Math.max(0, targetAt(trip, nowMs) - nowMs);
+
+/** Real elapsed time, rounded down. */
+export const timeLeft = (trip: TripMoments, nowMs: number): TimeLeft =>
+  splitDuration(msLeft(trip, nowMs));
+
+export function splitDuration(ms: number): TimeLeft {
   return {
     days: Math.floor(ms / DAY_MS),
     hours: Math.floor(ms / HOUR_MS) % 24,
