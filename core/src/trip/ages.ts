@@ -1,3 +1,4 @@
+import { countOf, listInWords, unitFor } from '../text';
 import type { CalendarDate } from '../time/calendar';
 
 export const ADULT_AGE = 18;
@@ -37,3 +38,15 @@ export const withAnAdult = (party: Party): Party => ({
   ...party,
   adults: Math.max(1, party.adults),
 });
+
+/** "2 adults, children 7 and 1". Empty when nobody travels. */
+export function partyInWords({ adults, childAges }: Party): string {
+  const children = unitFor(childAges.length, 'child', 'children');
+  return [
+    adults > 0 && countOf(adults, 'adult'),
+    childAges.length > 0 && `${children} ${listInWords(childAges.map(ageInWords))}`,
+  ]
+    .filter(Boolean)
+    .join(', ')
+    .replace(/^c/, 'C');
+}
