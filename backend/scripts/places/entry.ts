@@ -1,0 +1,20 @@
+import type { Point } from '../../src/places/distance';
+
+/** A place on its way into the index. */
+export interface Entry extends Point {
+  name: string;
+  /** Names as good as its own. */
+  alsoCalled: string[];
+  /** GeoNames' other names: every language, but also old names, nicknames and airport codes. */
+  aliases: string[];
+  kind: 'town' | 'area' | 'landmark';
+  countryCode: string;
+  /** GeoNames codes such as "US.ME" and "US.ME.005", or empty. */
+  state: string;
+  county: string;
+  timeZone: string;
+  elevation: number | null;
+  population: number;
+  isCapital: boolean;
+  weight: number;
+}

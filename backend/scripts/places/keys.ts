@@ -1,0 +1,81 @@
+import { withoutKindWords, wordsOf } from '../../src/places/words';
+import type { Entry } from './entry';
+import { airportCodeWeight, aliasWeight, shortNameWeight } from './weights';
+
+/** Indexing each spelling, instead of rewriting the query, keeps "St" the start of Stockholm. */
+const SPELLINGS = new Map(
+  Object.entries({
+    st: ['saint'],
+    saint: ['st'],
+    ste: ['sainte', 'saint', 'st'],
+    sainte: ['ste', 'saint', 'st'],
+    sankt: ['st', 'saint'],
+    sint: ['st', 'saint'],
+    mount: ['mt'],
+    mt: ['mount'],
+    mountain: ['mtn'],
+    fort: ['ft'],
+    port: ['pt'],
+    ko: ['koh'],
+    koh: ['ko'],
+    and: [''],
+    upon: ['on'],
+    on: ['upon'],
+    harbor: ['harbour'],
+    harbour: ['harbor'],
+    center: ['centre'],
+    centre: ['center'],
+  }),
+);
+/** What follows these tells namesakes apart, and is often left off: "Jerez de la Frontera". */
+const SUFFIX_STARTS = new Set(
+  'upon on by next under am an im ob bei in sur en de del di da do'.split(' '),
+);
+const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+
+function spellingsOf(words: readonly string[]): string[] {
+  return words
+    .reduce<string[]>(
+      (starts, word) =>
+        [word, ...(SPELLINGS.get(word) ?? [])].flatMap(end => starts.map(start => start + end)),
+      [''],
+    )
+    .filter(Boolean);
+}
+
+/** An area's name as a qualifier, with and without words such as "county". */
+export function areaKeysOf(name: string): string[] {
+  const words = wordsOf(name);
+  return [...spellingsOf(words), ...spellingsOf(withoutKindWords(words))];
+}
+
+function shortFormsOf(words: readonly string[]): string[][] {
+  const suffixAt = words.findIndex((word, at) => at > 0 && SUFFIX_STARTS.has(word));
+  return [words, ...(suffixAt > 0 ? [words.slice(0, suffixAt)] : [])].map(withoutKindWords);
+}
+
+/** Every key that finds a place, with its weight. */
+export function placeKeysOf(entry: Entry): Map<string, number> {
+  const keys = new Map<string, number>();
+  const add = (words: readonly string[], weight: number): void =>
+    spellingsOf(words).forEach(key => keys.set(key, Math.max(weight, keys.get(key) ?? 0)));
+
+  const withoutUmlauts = entry.name.replace(/[äöüøå]/g, letter => UMLAUTS[letter] ?? letter);
+  for (const name of new Set([entry.name, withoutUmlauts, ...entry.alsoCalled])) {
+    // "Donostia / San Sebastián" is two names.
+    for (const part of new Set([name, ...name.split('/')])) {
+      const whole = wordsOf(part);
+      add(whole, entry.weight);
+      shortFormsOf(whole).forEach(short =>
+        add(short, shortNameWeight(entry.weight, entry.kind === 'town')),
+      );
+    }
+  }
+  for (const alias of entry.aliases) {
+    add(
+      wordsOf(alias),
+      /^[A-Z]{3}$/.test(alias) ? airportCodeWeight(entry.weight) : aliasWeight(entry.weight),
+    );
+  }
+  return keys;
+}

@@ -1,0 +1,10 @@
+import { Module } from '@nestjs/common';
+import { PlacesController } from './places.controller';
+import { PlacesService } from './places.service';
+
+@Module({
+  controllers: [PlacesController],
+  providers: [PlacesService],
+  exports: [PlacesService],
+})
+export class PlacesModule {}
