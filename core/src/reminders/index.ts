@@ -1,1 +1,3 @@
-export {};
+export * from '../schemas/device';
+export * from '../schemas/reminder';
+export * from './trip-reminders';

@@ -24,3 +24,6 @@ export const purchaseSchema = z.object({
   state: z.enum(['active', 'expired', 'refunded']),
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
+
+/** `PUT /purchases/{id}/trip`: spends an unlock that has no trip yet. */
+export const unlockTargetSchema = z.object({ tripId: idField });
