@@ -48,7 +48,7 @@ export interface Spec extends TurboModule {
    * Call it only once the server has the purchase; Google refunds one left unfinished for three
    * days. It consumes an unlock and acknowledges a subscription. Finishing twice is harmless.
    */
-  finishPurchase(id: string): Promise<void>;
+  finishPurchase(purchaseId: string): Promise<void>;
   /**
    * A purchase arrived outside `purchase`: a renewal, an approval, a slow payment. Ask for the
    * unfinished purchases. It fires only after some method here has been called.
