@@ -1,1 +1,2 @@
-export {};
+export * from './file';
+export * from './timeline';
