@@ -241,21 +241,12 @@ model ReminderSetting {
   trip Trip @relation(fields: [tripId], references: [id], onDelete: Cascade)
 }
 
-enum ReminderKind {
-  d30
-  d7
-  d1
-  departMorning
-  dailyNudge
-}
-
 /// A reminder still to send. A replica claims it by setting `leasedUntil`.
 model Reminder {
-  id          String       @id
-  tripId      String       @db.Uuid
-  kind        ReminderKind
-  at          DateTime     @db.Timestamptz(3)
-  leasedUntil DateTime?    @db.Timestamptz(3)
+  id          String    @id
+  tripId      String    @db.Uuid
+  at          DateTime  @db.Timestamptz(3)
+  leasedUntil DateTime? @db.Timestamptz(3)
 
   trip Trip @relation(fields: [tripId], references: [id], onDelete: Cascade)
 
@@ -283,15 +274,11 @@ model Device {
 
 /// A reminder queued for one install of one account.
 model DeviceMessage {
-  userId     String       @db.Uuid
+  userId     String   @db.Uuid
   installId  String
   reminderId String
-  tripId     String       @db.Uuid
-  kind       ReminderKind
-  title      String
-  body       String
-  at         DateTime     @db.Timestamptz(3)
-  expiresAt  DateTime     @db.Timestamptz(3)
+  tripId     String   @db.Uuid
+  expiresAt  DateTime @db.Timestamptz(3)
 
   device Device @relation(fields: [userId, installId], references: [userId, installId], onDelete: Cascade)
   trip   Trip   @relation(fields: [tripId], references: [id], onDelete: Cascade)
@@ -326,11 +313,16 @@ model Purchase {
   transactionId String
   expiresAt     DateTime?     @db.Timestamptz(3)
   state         PurchaseState @default(active)
+  /// The store's id of the purchase that this one renews or replaces.
+  originId      String?
+  /// When the store gave the state held here. An earlier report cannot undo it.
+  reportedAt    DateTime      @default(now()) @db.Timestamptz(3)
 
   user User? @relation(fields: [userId], references: [id], onDelete: SetNull)
   trip Trip? @relation(fields: [tripId], references: [id], onDelete: SetNull)
 
   @@unique([store, transactionId])
+  @@index([originId])
   @@index([userId])
   @@index([tripId])
 }

@@ -7,6 +7,7 @@ import { CompanionsModule } from './companions/companions.module';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
+import { PlacesModule } from './places/places.module';
 import { PlanModule } from './plan/plan.module';
 import { PurchasesModule } from './purchases/purchases.module';
 import { RemindersModule } from './reminders/reminders.module';
@@ -23,6 +24,7 @@ import { TripsModule } from './trips/trips.module';
     HealthModule,
     TripsModule,
     PlanModule,
+    PlacesModule,
     AccountsModule,
     CompanionsModule,
     RemindersModule,

@@ -1,5 +1,5 @@
 import { LIMITS } from '@countdown/core';
-import { Logger, type Type } from '@nestjs/common';
+import { Logger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { AppModule } from './app.module';
@@ -23,9 +23,8 @@ async function stop(app: NestExpressApplication): Promise<void> {
 /** `prepare` runs before the first request is taken. */
 export async function startServer(
   prepare?: (app: NestExpressApplication) => Promise<void>,
-  root: Type = AppModule,
 ): Promise<void> {
-  const app = await NestFactory.create<NestExpressApplication>(root, {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule, {
     bodyParser: false,
     abortOnError: false,
     logger: false,

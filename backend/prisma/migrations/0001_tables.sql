@@ -10,8 +10,6 @@ CREATE TYPE "Asker" AS ENUM ('owner', 'viewer');
 
 CREATE TYPE "QuestionStatus" AS ENUM ('pending', 'answered', 'failed');
 
-CREATE TYPE "ReminderKind" AS ENUM ('d30', 'd7', 'd1', 'departMorning', 'dailyNudge');
-
 CREATE TYPE "Platform" AS ENUM ('ios', 'android');
 
 CREATE TYPE "Store" AS ENUM ('apple', 'google');
@@ -167,7 +165,6 @@ CREATE TABLE "ReminderSetting" (
 CREATE TABLE "Reminder" (
     "id" TEXT NOT NULL,
     "tripId" UUID NOT NULL,
-    "kind" "ReminderKind" NOT NULL,
     "at" TIMESTAMPTZ(3) NOT NULL,
     "leasedUntil" TIMESTAMPTZ(3),
 
@@ -189,10 +186,6 @@ CREATE TABLE "DeviceMessage" (
     "installId" TEXT NOT NULL,
     "reminderId" TEXT NOT NULL,
     "tripId" UUID NOT NULL,
-    "kind" "ReminderKind" NOT NULL,
-    "title" TEXT NOT NULL,
-    "body" TEXT NOT NULL,
-    "at" TIMESTAMPTZ(3) NOT NULL,
     "expiresAt" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "DeviceMessage_pkey" PRIMARY KEY ("userId","installId","reminderId")
@@ -207,6 +200,8 @@ CREATE TABLE "Purchase" (
     "transactionId" TEXT NOT NULL,
     "expiresAt" TIMESTAMPTZ(3),
     "state" "PurchaseState" NOT NULL DEFAULT 'active',
+    "originId" TEXT,
+    "reportedAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "Purchase_pkey" PRIMARY KEY ("id")
 );
@@ -265,6 +260,8 @@ CREATE INDEX "Reminder_tripId_idx" ON "Reminder"("tripId");
 CREATE INDEX "Reminder_at_idx" ON "Reminder"("at");
 
 CREATE INDEX "DeviceMessage_tripId_idx" ON "DeviceMessage"("tripId");
+
+CREATE INDEX "Purchase_originId_idx" ON "Purchase"("originId");
 
 CREATE INDEX "Purchase_userId_idx" ON "Purchase"("userId");
 

@@ -30,3 +30,6 @@ export const linkInactive = (): Refusal =>
   new Refusal(410, 'link_inactive', 'This link is no longer shared.');
 
 export const unavailable = (message: string): Refusal => new Refusal(503, 'unavailable', message);
+
+export const paymentRequired = (message: string): Refusal =>
+  new Refusal(402, 'payment_required', message);

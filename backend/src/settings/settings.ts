@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
-import { ROOT_DIR } from '../paths';
 import { settingsFrom } from './settings-from';
 
 const SECRET_MIN_LENGTH = 16;
@@ -40,7 +39,7 @@ const schema = z
     DATA_DIR: z
       .string()
       .default('.data')
-      .transform(folder => resolve(ROOT_DIR, folder)),
+      .transform(folder => resolve(folder)),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'Use an address that starts with postgresql://.')

@@ -1,0 +1,10 @@
+import { backup } from './backup';
+import type { Command } from './command';
+import { resetPassword } from './reset-password';
+import { restore } from './restore';
+
+export const COMMANDS = new Map<string, Command>([
+  ['reset-password', resetPassword],
+  ['backup', backup],
+  ['restore', restore],
+]);
