@@ -16,7 +16,8 @@ function remembering(formats: DateFormats): DateFormats {
     const known: Record<string, string> = {};
     return value => (known[value] ??= format(value));
   };
-  return { day: remember(formats.day), date: remember(formats.date), time: remember(formats.time) };
+  const { day, date, time } = formats;
+  return { ...formats, day: remember(day), date: remember(date), time: remember(time) };
 }
 
 /** Gives the unfinished trips, nearest first, for instants that only go forward. */
