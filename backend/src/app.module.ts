@@ -12,6 +12,7 @@ import { PlanModule } from './plan/plan.module';
 import { PurchasesModule } from './purchases/purchases.module';
 import { RemindersModule } from './reminders/reminders.module';
 import { SettingsModule } from './settings/settings.module';
+import { ShareModule } from './share/share.module';
 import { TripsModule } from './trips/trips.module';
 
 @Module({
@@ -24,6 +25,7 @@ import { TripsModule } from './trips/trips.module';
     HealthModule,
     TripsModule,
     PlanModule,
+    ShareModule,
     PlacesModule,
     AccountsModule,
     CompanionsModule,

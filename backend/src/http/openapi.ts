@@ -1,6 +1,6 @@
 import { errorSchema } from '@countdown/core';
 import { applyDecorators, HttpCode, type INestApplication } from '@nestjs/common';
-import { ApiResponse, DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { ApiResponse, DocumentBuilder, type OpenAPIObject, SwaggerModule } from '@nestjs/swagger';
 import { cleanupOpenApiDoc } from 'nestjs-zod';
 import * as z from 'zod';
 
@@ -14,6 +14,25 @@ export const Replies = (status: number, schema?: z.ZodType): MethodDecorator =>
     ApiResponse({ status: 'default', description: 'An error', schema: describe(errorSchema) }),
   );
 
+/** The guard reads ids from the path, so Nest does not see them as a handler's parameters. */
+function withPathParameters(document: OpenAPIObject): OpenAPIObject {
+  for (const [path, operations] of Object.entries(document.paths)) {
+    const inPath = [...path.matchAll(/{(\w+)}/g)].map(([, name]) => ({
+      name,
+      in: 'path',
+      required: true,
+      schema: { type: 'string' },
+    }));
+    for (const operation of Object.values(operations) as { parameters: { in: string }[] }[]) {
+      operation.parameters = [
+        ...inPath,
+        ...operation.parameters.filter(parameter => parameter.in !== 'path'),
+      ];
+    }
+  }
+  return document;
+}
+
 export function serveOpenApi(app: INestApplication): void {
   const about = new DocumentBuilder()
     .setTitle('Vacation Countdown API')
@@ -24,7 +43,7 @@ export function serveOpenApi(app: INestApplication): void {
   SwaggerModule.setup(
     'openapi',
     app,
-    () => cleanupOpenApiDoc(SwaggerModule.createDocument(app, about)),
+    () => cleanupOpenApiDoc(withPathParameters(SwaggerModule.createDocument(app, about))),
     {
       ui: false,
       raw: ['json'],

@@ -15,7 +15,7 @@ const webAddress = z.url({
   abort: true,
 });
 
-const PROXY_WORDS: Record<string, number> = { off: 0, false: 0, on: 1, true: 1 };
+const PROXY_WORDS = new Map(Object.entries({ off: 0, false: 0, on: 1, true: 1 }));
 const proxyList = z.array(
   z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]),
 );
@@ -25,7 +25,7 @@ const trustedProxies = z
   .string()
   .toLowerCase()
   .transform(
-    text => PROXY_WORDS[text] ?? (/^\d+$/.test(text) ? Number(text) : text.split(/\s*,\s*/)),
+    text => PROXY_WORDS.get(text) ?? (/^\d+$/.test(text) ? Number(text) : text.split(/\s*,\s*/)),
   )
   .refine(
     proxies => typeof proxies === 'number' || proxyList.safeParse(proxies).success,
