@@ -17,6 +17,10 @@ export type ReminderKind = keyof ReminderSwitches;
 export const reminderChangeSchema = reminderSwitchesSchema.partial();
 export type ReminderChange = z.infer<typeof reminderChangeSchema>;
 
+/** `GET /reminders` lists these, so that the phone can schedule every trip after one call. */
+export const tripSwitchesSchema = reminderSwitchesSchema.extend({ tripId: z.string() });
+export type TripSwitches = z.infer<typeof tripSwitchesSchema>;
+
 const scheduledSchema = z.object({
   id: z.string(),
   kind: reminderSwitchesSchema.keyof(),
