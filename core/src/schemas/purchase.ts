@@ -27,3 +27,7 @@ export type Purchase = z.infer<typeof purchaseSchema>;
 
 /** `PUT /purchases/{id}/trip`: spends an unlock that has no trip yet. */
 export const unlockTargetSchema = z.object({ tripId: idField });
+
+/** Paid for, and not yet used on a trip. */
+export const isSpareUnlock = ({ productId, state, tripId }: Purchase): boolean =>
+  productId === 'trip_unlock' && state === 'active' && tripId === null;
