@@ -29,6 +29,9 @@ test('features say that billing is local, and that no provider is set up', async
     appleSignIn: false,
     googleClientId: null,
   });
+  for (const provider of ['apple', 'google']) {
+    await api.anonymous.post('/auth/session', { provider, identityToken: 'a.b.c' }).expect(400);
+  }
 });
 
 test('an unlock upgrades its own trip only, and a cached reply is replaced', async () => {
