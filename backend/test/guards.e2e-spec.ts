@@ -14,6 +14,8 @@ const NOT_FOR_OWNERS_ONLY = [
   'DELETE /auth/session',
   'GET /share/:token',
   'POST /share/:token/questions',
+  'POST /purchases/notifications/apple',
+  'POST /purchases/notifications/google',
 ];
 
 const api = useApi();

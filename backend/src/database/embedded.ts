@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
@@ -7,7 +7,7 @@ import { lock } from 'proper-lockfile';
 import { exitWith, OperatorError } from '../operator-error';
 import { workerFile } from '../paths';
 import type { Connection } from './connection';
-import { findLender, lend, socketsPointer } from './lending';
+import { findLender, lend, recordSockets, removeSockets, SOCKETS_PREFIX } from './lending';
 import { createEmbeddedPool } from './pool';
 
 const STALE_LOCK_MS = 4000;
@@ -46,18 +46,21 @@ async function lockFolder(dataDir: string): Promise<() => Promise<void>> {
 
 export async function openEmbedded(dataDir: string): Promise<Connection> {
   const unlock = await lockFolder(dataDir);
+  await removeSockets(dataDir);
   // Not in the data folder: a socket's path may be only about 100 bytes long.
-  const sockets = await mkdtemp(join(tmpdir(), 'countdown-'));
+  const sockets = await mkdtemp(join(tmpdir(), SOCKETS_PREFIX));
   const worker = new Worker(workerFile('database/embedded'), {
     workerData: { folder: join(dataDir, 'database'), socket: join(sockets, '.s.PGSQL.5432') },
     execArgv: [],
   });
-  await once(worker, 'message');
+  await once(worker, 'message').catch((error: Error) => {
+    throw new OperatorError(`Cannot open the database in ${dataDir}: ${error.message}`);
+  });
 
   // The session outlives each connection, and so would its prepared statements.
   const pool = createEmbeddedPool(sockets, 'DEALLOCATE ALL');
   const lending = lend(pool, sockets);
-  await writeFile(socketsPointer(dataDir), sockets);
+  await recordSockets(dataDir, sockets);
   return {
     pool,
     preparesStatements: true,
@@ -67,8 +70,7 @@ export async function openEmbedded(dataDir: string): Promise<Connection> {
       worker.postMessage('close');
       await once(worker, 'message');
       await worker.terminate();
-      await rm(sockets, { recursive: true, force: true });
-      await rm(socketsPointer(dataDir), { force: true });
+      await removeSockets(dataDir);
       await unlock();
     },
   };

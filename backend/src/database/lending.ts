@@ -1,16 +1,44 @@
 // Only one process may open the embedded database, and two connections to it would interleave.
 // So a command borrows it from the running server, whose own queries wait meanwhile.
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { readFile, realpath, rm, writeFile } from 'node:fs/promises';
 import { connect, createServer, type Server, type Socket } from 'node:net';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import type { Pool } from 'pg';
 import type { Connection } from './connection';
 import { createEmbeddedPool } from './pool';
 
+export const SOCKETS_PREFIX = 'countdown-sockets-';
+
 /** The file in the data folder that says where the running server's sockets are. */
-export const socketsPointer = (dataDir: string): string => join(dataDir, 'sockets');
+const pointerFile = (dataDir: string): string => join(dataDir, 'sockets.json');
 const lendingSocket = (sockets: string): string => join(sockets, 'lend');
+
+export async function recordSockets(dataDir: string, sockets: string): Promise<void> {
+  await writeFile(
+    pointerFile(dataDir),
+    JSON.stringify({ folder: await realpath(dataDir), sockets }),
+  );
+}
+
+async function recordedSockets(dataDir: string): Promise<string | null> {
+  try {
+    const { folder, sockets } = JSON.parse(await readFile(pointerFile(dataDir), 'utf8'));
+    // A copy of a data folder must not lead to the original's server.
+    return folder === (await realpath(dataDir)) ? sockets : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Only for the holder of the folder's lock. */
+export async function removeSockets(dataDir: string): Promise<void> {
+  const sockets = await recordedSockets(dataDir);
+  if (sockets && basename(sockets).startsWith(SOCKETS_PREFIX)) {
+    await rm(sockets, { recursive: true, force: true });
+  }
+  await rm(pointerFile(dataDir), { force: true });
+}
 
 export function lend(pool: Pool, sockets: string): Server {
   return createServer(borrower => {
@@ -34,14 +62,15 @@ export interface Lender {
 
 /** The process that has this data folder open, if one on this machine has. */
 export async function findLender(dataDir: string): Promise<Lender | null> {
-  try {
-    const sockets = await readFile(socketsPointer(dataDir), 'utf8');
-    const line = connect(lendingSocket(sockets));
-    await once(line, 'connect');
-    return { sockets, line };
-  } catch {
+  const sockets = await recordedSockets(dataDir);
+  if (!sockets) {
     return null;
   }
+  const line = connect(lendingSocket(sockets));
+  return once(line, 'connect').then(
+    () => ({ sockets, line }),
+    () => null,
+  );
 }
 
 export async function borrow({ sockets, line }: Lender): Promise<Connection> {

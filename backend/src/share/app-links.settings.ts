@@ -1,17 +1,12 @@
 import * as z from 'zod';
 import { settingsFrom } from '../settings/settings-from';
+import { appIdFields } from '../vendors/app-ids';
 
 const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
-const APP_ID = 'com.vacationcountdown.app';
 
 export class AppLinksSettings extends settingsFrom(
   z.object({
-    APPLE_TEAM_ID: z
-      .string()
-      .regex(/^[A-Z0-9]{10}$/, 'Use the ten-character team id.')
-      .optional(),
-    APPLE_BUNDLE_ID: z.string().default(APP_ID),
-    ANDROID_PACKAGE: z.string().default(APP_ID),
+    ...appIdFields,
     ANDROID_CERT_SHA256: z
       .string()
       .toUpperCase()
