@@ -175,6 +175,15 @@ describe('sending', () => {
     expect(await collect()).toHaveLength(1);
   });
 
+  test('queues once a reminder that was sent just before a crash', async () => {
+    const [row] = await api.db.reminder.findMany({ where: { tripId, at: WEEK_BEFORE } });
+    await dispatchAt(WEEK_BEFORE);
+    await api.db.reminder.create({ data: { ...row, leasedUntil: WEEK_BEFORE } });
+    await dispatchAt(WEEK_BEFORE);
+    expect(await collect()).toHaveLength(1);
+    expect(await rowTimes()).toHaveLength(3);
+  });
+
   test('waits for a reminder that newer zone rules have put later than its row', async () => {
     const early = '2027-03-22T07:00:00Z';
     await api.db.reminder.updateMany({ where: { tripId, at: WEEK_BEFORE }, data: { at: early } });
