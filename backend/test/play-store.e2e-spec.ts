@@ -131,6 +131,11 @@ describe('a token', () => {
   });
 });
 
+test('a package name that Play does not know is not blamed on the receipt', async () => {
+  vendors.knowsApp = false;
+  await submit('trip_unlock').expect(503);
+});
+
 describe('notifications', () => {
   test('a renewal extends Premium, and a late notice of something older changes nothing', async () => {
     playHasSubscription('ACTIVE', 1);

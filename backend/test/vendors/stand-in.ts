@@ -24,6 +24,7 @@ class StandIn {
   readonly purchases = new Map<string, object>();
   readonly revoked: string[] = [];
   isDown = false;
+  knowsApp = true;
   url = '';
   api!: Api;
 
@@ -83,6 +84,9 @@ class StandIn {
     if ((this.access.get(headers.authorization!) ?? 0) <= this.seconds) {
       return [401, { error: { code: 401, status: 'UNAUTHENTICATED' } }];
     }
+    if (!this.knowsApp) {
+      return [404, { error: { code: 404, errors: [{ reason: 'applicationNotFound' }] } }];
+    }
     const purchase = this.purchases.get(path.replace(`applications/${APP_ID}/purchases/`, ''));
     return purchase ? [200, purchase] : [400, { error: { code: 400, message: 'Invalid Value' } }];
   }
@@ -126,6 +130,7 @@ export function useApiWithVendors() {
   });
   afterEach(() => {
     vendors.isDown = false;
+    vendors.knowsApp = true;
   });
   afterAll(() => {
     server.close().closeAllConnections();

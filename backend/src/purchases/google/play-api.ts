@@ -45,7 +45,11 @@ export class PlayApi {
         headers: { Authorization: `Bearer ${await this.accessToken(PLAY_KEY_FILE)}` },
       });
       const body = await response.text();
-      if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) {
+      // A package that Play does not know is the operator's fault, not the receipt's.
+      if (
+        UNKNOWN_TOKEN_STATUSES.includes(response.status) &&
+        !body.includes('applicationNotFound')
+      ) {
         return null;
       }
       if (!response.ok) {
