@@ -77,7 +77,7 @@ export function stretchEntries(stretch: Stretch, formats: DateFormats): WidgetEn
   const bothClocks = (): string =>
     here.date === there.date && here.time === there.time
       ? ''
-      : `${formats.time(here.time)} ${zoneCity(zone)} · ${formats.time(there.time)} ${zoneCity(trip.timeZone)}`;
+      : `${formats.time(here.time)} ${zoneCity(zone)}\n${formats.time(there.time)} ${zoneCity(trip.timeZone)}`;
 
   return localDays(zone, fromMs, toMs).map(({ at, day }) => {
     const days = Math.max(0, targetDay - day);
@@ -92,6 +92,7 @@ export function stretchEntries(stretch: Stretch, formats: DateFormats): WidgetEn
     const date = today ? written : written + place;
     const dayOfTrip = phase === 'during' ? `Day ${day - firstDay + 1} of ${length}` : '';
     const note = today ? bothClocks() : dayOfTrip;
+    const spokenNote = note && ` ${note.replace('\n', ', ')}.`;
     return {
       at,
       tripId: trip.id,
@@ -109,7 +110,7 @@ export function stretchEntries(stretch: Stretch, formats: DateFormats): WidgetEn
       destination,
       progress: Math.round(progressAt(trip, at) * 1000) / 1000,
       following: then,
-      spoken: `${trip.name}. ${figure}${today ? '.' : ''} ${label}, ${date}.${note && ` ${note}.`}`,
+      spoken: `${trip.name}. ${figure}${today ? '.' : ''} ${label}, ${date}.${spokenNote}`,
     };
   });
 }

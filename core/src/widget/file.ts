@@ -21,7 +21,7 @@ export interface WidgetEntry {
   name: string;
   /** Always shown, so that a stale count can be recognised. */
   date: string;
-  /** "Day 4 of 10", or both clocks on the day of departure. */
+  /** "Day 4 of 10", or both clocks on the day of departure, a line each. */
   note: string;
   destination: string;
   /** From 0 to 1. */

@@ -65,7 +65,7 @@ describe('from New York to Tokyo, leaving at 11:00 on 10 June at home', () => {
     expect(at('2027-06-08T12:00-04:00')?.date).toMatch(/^Thu,? 10 Jun in New York$/);
     expect(at('2027-06-10T09:00-04:00')).toMatchObject({
       label: 'You leave at 11:00',
-      note: '11:00 New York · 00:00 Tokyo',
+      note: '11:00 New York\n00:00 Tokyo',
     });
   });
 

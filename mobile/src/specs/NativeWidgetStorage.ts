@@ -8,4 +8,4 @@ export interface Spec extends TurboModule {
   clearTimeline(): Promise<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('WidgetStorage');
+export default TurboModuleRegistry.get<Spec>('WidgetStorage');

@@ -34,6 +34,7 @@
             style="@style/WidgetText"
             android:layout_width="match_parent"
             android:layout_height="wrap_content"
+            android:maxLines="2"
             android:text="@string/widget_sample_label" />
 
         <TextView
