@@ -17,17 +17,22 @@ import { ACCOUNT, queryClient, tripKey } from './queryClient';
 
 const TRIPS = [ACCOUNT, 'trips'];
 
+const list = { queryKey: TRIPS, queryFn: () => callApi<Trip[]>({ url: '/trips' }) };
+
 const timed = (trips: Trip[]): Timed<Trip>[] => trips.map(withMoments);
 
 /** Every screen reads trips from this one list, so a change shows everywhere at once. */
 export function useTrips(): UseQueryResult<Timed<Trip>[]> {
   return useQuery({
-    queryKey: TRIPS,
-    queryFn: () => callApi<Trip[]>({ url: '/trips' }),
+    ...list,
     select: timed,
     enabled: useUserId() !== null,
   });
 }
+
+/** The list as the server has it now, for a question that must name the right trips. */
+export const loadTrips = async (): Promise<Timed<Trip>[]> =>
+  timed(await queryClient.fetchQuery({ ...list, staleTime: 0 }));
 
 /** For changes that the server makes to trips: allowance, tier, travellers. */
 export const refreshTrips = (): Promise<void> => queryClient.invalidateQueries({ queryKey: TRIPS });
