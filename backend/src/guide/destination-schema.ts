@@ -14,8 +14,6 @@ export const outingFields = {
   /** Only for children's attractions: offered while the youngest is no older than this. */
   maxAge: age.optional(),
   indoors: z.boolean(),
-  /** Takes the morning and the afternoon. */
-  wholeDay: z.boolean().default(false),
   note: words.max(200),
 };
 
@@ -24,6 +22,12 @@ const sightSchema = z.strictObject({
   name: words.max(LIMITS.slotTitle - 20),
   area: words,
   ...outingFields,
+  /** Takes the morning and the afternoon. */
+  wholeDay: z.boolean().default(false),
+  /** Too far from the centre for a day of arriving or leaving. */
+  farOut: z.boolean().default(false),
+  /** Kept out of the note, which adults on their own read too. */
+  playground: z.boolean().default(false),
   /** 1 to 12. Absent means all year. */
   months: z.array(z.int().min(1).max(12)).min(1).optional(),
   /** For scheduling only: never shown as opening hours. */

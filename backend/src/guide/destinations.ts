@@ -1,11 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { ADULT_AGE, type Party } from '@countdown/core';
-import * as z from 'zod';
 import { type Destination, destinationSchema, type Sight } from './destination-schema';
+import { type Coordinates, distanceKm } from './distance';
+import { guideFile } from './guide-file';
 
 const FOLDER = join(__dirname, '../../data/guide/destinations');
-const KM_PER_DEGREE = 111.2;
 /** A place of the same name further than this outside the radius is a namesake. */
 const NAMESAKE_KM = 80;
 
@@ -20,22 +20,14 @@ export interface NamedPlace {
 export const plainWords = (text: string): string =>
   text
     .normalize('NFKD')
-    .replace(/[\p{M}'’ʻ]/gu, '')
+    .replace(/[\p{M}'‘’ʻ]/gu, '')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 
-function readDestination(file: string): Destination {
-  const parsed = destinationSchema.safeParse(JSON.parse(readFileSync(join(FOLDER, file), 'utf8')));
-  if (!parsed.success) {
-    throw new Error(`Invalid destination ${file}:\n${z.prettifyError(parsed.error)}`);
-  }
-  return parsed.data;
-}
-
 export const DESTINATIONS: readonly Destination[] = readdirSync(FOLDER)
   .filter(file => file.endsWith('.json'))
-  .map(readDestination);
+  .map(file => guideFile(join('destinations', file), destinationSchema)());
 
 const nameKey = (countryCode: string, name: string): string => `${countryCode} ${plainWords(name)}`;
 
@@ -47,12 +39,8 @@ const BY_NAME = new Map(
   ),
 );
 
-/** Treats the ground as flat, which is exact enough at the size of a city or an island. */
-function kmOutside(destination: Destination, latitude: number, longitude: number): number {
-  const north = latitude - destination.latitude;
-  const east = (longitude - destination.longitude) * Math.cos((latitude * Math.PI) / 180);
-  return Math.hypot(north, east) * KM_PER_DEGREE - destination.radiusKm;
-}
+const kmOutside = (destination: Destination, spot: Coordinates): number =>
+  distanceKm(destination, spot) - destination.radiusKm;
 
 /** The guide's entry for a place that has its name or lies inside it. A neighbour gets none. */
 export function findDestination(place: NamedPlace): Destination | null {
@@ -62,11 +50,11 @@ export function findDestination(place: NamedPlace): Destination | null {
   if (latitude === null || longitude === null) {
     return named ?? null;
   }
-  if (named && kmOutside(named, latitude, longitude) <= NAMESAKE_KM) {
+  if (named && kmOutside(named, { latitude, longitude }) <= NAMESAKE_KM) {
     return named;
   }
   const contains = (destination: Destination): boolean =>
-    destination.countryCode === countryCode && kmOutside(destination, latitude, longitude) <= 0;
+    destination.countryCode === countryCode && kmOutside(destination, { latitude, longitude }) <= 0;
   return DESTINATIONS.find(contains) ?? null;
 }
 
@@ -76,12 +64,13 @@ export const youngestAge = (party: Party): number => Math.min(ADULT_AGE, ...part
 export const suitsAge = (outing: Pick<Sight, 'minAge' | 'maxAge'>, youngest: number): boolean =>
   outing.minAge <= youngest && youngest <= (outing.maxAge ?? ADULT_AGE);
 
+export const inSeason = (sight: Sight, month: number): boolean =>
+  sight.months?.includes(month) ?? true;
+
 /** The sights that suit the youngest traveller and are in season, the best known first. */
 export const suitableSights = (
   destination: Destination,
   youngest: number,
   month: number,
 ): Sight[] =>
-  destination.sights.filter(
-    sight => suitsAge(sight, youngest) && (sight.months?.includes(month) ?? true),
-  );
+  destination.sights.filter(sight => suitsAge(sight, youngest) && inSeason(sight, month));
