@@ -30,7 +30,12 @@ describe('the destination files', () => {
       for (const age of [0, 3, 8, 15, 18]) {
         for (let month = 1; month <= 12; month++) {
           const enough = suitableSights(destination, age, month).length >= 4;
-          expect([destination.name, age, month, enough]).toEqual([destination.name, age, month, true]);
+          expect([destination.name, age, month, enough]).toEqual([
+            destination.name,
+            age,
+            month,
+            true,
+          ]);
         }
       }
     }

@@ -9,6 +9,7 @@ import { isCold, isHot, type Season } from './season';
 const FRESH_DAYS = 30;
 /** Nobody on a beach holiday minds going back. */
 const BEACH_FRESH_DAYS = 6;
+const TOO_SOON_DAYS = 2;
 const CHANCE = 10;
 const PREFERENCE = 4;
 const UNWANTED = 100;
@@ -87,7 +88,7 @@ export class IdeaPicker {
     const objections =
       Number(easy && idea.kind === 'outing') +
       Number(beside.some(other => other.theme === idea.theme)) +
-      Number(gap <= 1) +
+      Number(gap <= TOO_SOON_DAYS) +
       Number(oldTitles[part]?.endsWith(idea.title) ?? false) * 4;
     return (
       (gap / freshAfter) * FRESH_DAYS +

@@ -14,7 +14,10 @@ function namesOf(sight: Sight): string[] {
 }
 
 /** The sights that the slots name, however they were typed: "louvre with Gran", "Disneyland!". */
-export function mentionedSights(sights: readonly Sight[], slots: readonly { title: string }[]): Sight[] {
+export function mentionedSights(
+  sights: readonly Sight[],
+  slots: readonly { title: string }[],
+): Sight[] {
   const typed = slots.map(slot => padded(slot.title));
   const isTyped = (name: string): boolean =>
     typed.some(title => title.includes(name) || name.startsWith(title));

@@ -38,7 +38,7 @@ export class SightPicker {
       const tooLate = pace.earlyEvenings && sight.parts.every(part => part === 'evening');
       if (suitsAge(sight, youngest) && !tooLate) {
         const bonus = Number(forThem) * MADE_FOR_THEIR_AGE + Number(rank === 0) * BEST_KNOWN;
- this.appeal.set(sight, bonus + random() * CHANCE - rank);
+        this.appeal.set(sight, bonus + random() * CHANCE - rank);
       }
     });
   }
@@ -65,7 +65,10 @@ export class SightPicker {
   }
 
   private fill(day: PlanDay, limit: number): DaySights {
-    const most = Math.min(limit, (day.light ? day.lightSights : this.pace.sightsPerDay) - day.keptSights.length);
+    const most = Math.min(
+      limit,
+      (day.light ? day.lightSights : this.pace.sightsPerDay) - day.keptSights.length,
+    );
     const usable = [...this.appeal.keys()].filter(sight => this.partsFor(sight, day).length > 0);
     const hasNeighbour = (sight: Sight): boolean =>
       most > 1 && usable.some(other => other !== sight && other.area === sight.area);

@@ -25,7 +25,8 @@ function weatherTip(season: Season, part: DayPart): string {
 export function sightSlot(sight: Sight, day: PlanDay, part: DayPart, pace: Pace): SlotText {
   const rest = part === 'afternoon' && day.setsOffIn !== part && pace.afternoonBreak;
   const tip = sight.indoors ? '' : weatherTip(day.season, part);
-  const play = sight.playground && pace.youngest <= OLDEST_AT_PLAYGROUNDS ? ' It has a playground.' : '';
+  const play =
+    sight.playground && pace.youngest <= OLDEST_AT_PLAYGROUNDS ? ' It has a playground.' : '';
   const area = sight.name.includes(sight.area) ? '' : ` Area: ${sight.area}.`;
   return {
     title: rest ? after(rest, sight.name) : sight.name,

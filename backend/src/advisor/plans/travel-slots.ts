@@ -129,7 +129,9 @@ export class TravelSlots {
         `Check drawers, sockets and under the beds.${this.forChildren('Count the soft toys.')}`,
       ],
       afternoon: [
-        this.pace.afternoonBreak ? 'Lunch and a rest before the journey' : 'A last lunch before the journey',
+        this.pace.afternoonBreak
+          ? 'Lunch and a rest before the journey'
+          : 'A last lunch before the journey',
         'Wind down and collect the bags',
         'Buy something to eat on the way, and collect the bags in good time.',
       ],
