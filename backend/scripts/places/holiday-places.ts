@@ -10,6 +10,7 @@ import { zoneAt } from './zones';
 
 /** A GeoNames place of the same name within this distance is the same place. */
 const SAME_PLACE_KM = 40;
+const SAME_REGION_KM = 50;
 const SAME_HEIGHT_KM = 3;
 const SAMPLE_DAYS = ['2027-01-15', '2027-07-15'];
 
@@ -85,6 +86,7 @@ class HolidayMerger {
       throw new Error('is listed twice');
     }
     same.forEach(entry => this.entries.delete(entry));
+    const isInNeighboursRegion = place.in || kmBetween(neighbour, point) <= SAME_REGION_KM;
     const entry: Entry = {
       ...neighbour,
       ...point,
@@ -92,6 +94,8 @@ class HolidayMerger {
       alsoCalled: same.flatMap(each => each.alsoCalled),
       aliases: same.flatMap(each => each.aliases),
       kind: 'landmark',
+      state: isInNeighboursRegion ? neighbour.state : '',
+      county: isInNeighboursRegion ? neighbour.county : '',
       timeZone,
       elevation: kmBetween(neighbour, point) <= SAME_HEIGHT_KM ? neighbour.elevation : null,
       weight: Math.max(0, ...same.map(each => each.weight)),

@@ -1,6 +1,6 @@
 import { withoutKindWords, wordsOf } from '../../src/places/words';
 import type { Entry } from './entry';
-import { airportCodeWeight, aliasWeight, shortNameWeight } from './weights';
+import { airportCodeWeight, aliasWeight, secondNameWeight, shortNameWeight } from './weights';
 
 /** Indexing each spelling, instead of rewriting the query, keeps "St" the start of Stockholm. */
 const SPELLINGS = new Map(
@@ -34,6 +34,9 @@ const SUFFIX_STARTS = new Set(
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
 function spellingsOf(words: readonly string[]): string[] {
+  if (!words.some(word => SPELLINGS.has(word))) {
+    return words.length > 0 ? [words.join('')] : [];
+  }
   return words
     .reduce<string[]>(
       (starts, word) =>
@@ -62,16 +65,17 @@ export function placeKeysOf(entry: Entry): Map<string, number> {
 
   const withoutUmlauts = entry.name.replace(/[äöüøå]/g, letter => UMLAUTS[letter] ?? letter);
   for (const name of new Set([entry.name, withoutUmlauts, ...entry.alsoCalled])) {
+    const weight = name === entry.name ? entry.weight : secondNameWeight(entry.weight);
     // "Donostia / San Sebastián" is two names.
     for (const part of new Set([name, ...name.split('/')])) {
       const whole = wordsOf(part);
-      add(whole, entry.weight);
+      add(whole, weight);
       shortFormsOf(whole).forEach(short =>
-        add(short, shortNameWeight(entry.weight, entry.kind === 'town')),
+        add(short, shortNameWeight(weight, entry.kind === 'town')),
       );
     }
   }
-  for (const alias of entry.aliases) {
+  for (const alias of new Set(entry.aliases)) {
     add(
       wordsOf(alias),
       /^[A-Z]{3}$/.test(alias) ? airportCodeWeight(entry.weight) : aliasWeight(entry.weight),

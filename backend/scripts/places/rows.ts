@@ -19,7 +19,7 @@ export function distinctRows(entries: readonly Entry[], names: AreaNames): Row[]
   const namesakes = new Map<string, Row[]>();
   const rows: Row[] = [];
   for (const entry of [...entries].sort((a, b) => b.weight - a.weight)) {
-    const id = `${entry.countryCode}|${names.nameOf(entry.state)}|${keyOf(entry.name)}`;
+    const id = `${entry.countryCode}|${names.nameOf(entry.state)}|${keyOf(entry.name).replace(/^saint/, 'st')}`;
     const twin = namesakes
       .get(id)
       ?.find(

@@ -28,10 +28,15 @@ export const areaWeight = (population: number, countryCode: string): number =>
 export const famousWeight = (fame: keyof typeof FAME_WEIGHTS, ownWeight: number): number =>
   Math.max(FAME_WEIGHTS[fame], ownWeight) + ownWeight / 20;
 
+/** The name that is shown comes first: "S" suggests Sydney before Saigon. */
+export const secondNameWeight = (weight: number): number => weight - 0.3;
+
 /** Capped, so that Toronto's old name does not outrank York. */
 export const aliasWeight = (weight: number): number => Math.min(weight - 1, 4.6 + weight / 20);
 
-export const airportCodeWeight = (weight: number): number => aliasWeight(weight) - 1;
+/** Few people know the code of a small airport, and many words have three letters. */
+export const airportCodeWeight = (weight: number): number =>
+  weight >= FAME_WEIGHTS[1] ? aliasWeight(weight) - 1 : 0;
 
 /** For part of a name: "Skye", "Stratford". */
 export const shortNameWeight = (weight: number, isTown: boolean): number =>

@@ -50,7 +50,8 @@ export class QualifierReader {
       const setting = gazetteer.setting(row);
       const isNear = neighbours.some(
         other =>
-          other !== row &&
+          // Rows are in order of weight, and the better known place is the one that locates.
+          other < row &&
           gazetteer.setting(other).countryCode === setting.countryCode &&
           kmBetween(gazetteer.point(row), gazetteer.point(other)) <= NEIGHBOUR_KM,
       );

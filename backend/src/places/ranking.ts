@@ -5,6 +5,7 @@ import type { Reading } from './readings';
 import { type Candidate, Shortlist } from './shortlist';
 import { withoutKindWords } from './words';
 
+const COMPASS_WORD = /^(central|(north|south|east|west)(ern)?)$/;
 const RESULTS = 8;
 /** A guess is listed only if it scores nearly as well as the best match. */
 const GUESS_MARGIN = 2;
@@ -34,7 +35,7 @@ export class Ranking {
   }
 
   addWithoutKindWords(reading: Reading): void {
-    const bare = withoutKindWords(reading.name);
+    const bare = withoutKindWords(reading.name).filter(word => !COMPASS_WORD.test(word));
     if (bare.length > 0 && bare.length < reading.name.length) {
       this.addWhole(this.find(bare), reading, PENALTY.kindWords, this.guessBar);
     }
