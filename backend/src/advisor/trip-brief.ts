@@ -6,6 +6,8 @@ export interface TripBrief extends TripSchedule {
   countryCode: string;
   latitude: number | null;
   longitude: number | null;
+  /** In metres. The advisor looks it up. */
+  elevation?: number | null;
   homeTimeZone: string | null;
   /** With at least one adult. */
   party: Party;

@@ -76,3 +76,14 @@ export function typicalClimate(spot: Spot, month: number): Climate | null {
     estimated: best.km > SAME_PLACE_KM || Math.abs(best.climb) > SAME_HEIGHT_M,
   };
 }
+
+const SEA_KM = 70;
+
+/** The month's typical sea temperature, or null away from the coastal anchors. */
+export function typicalSeaC(spot: Spot, month: number): number | null {
+  const [nearest] = climateFile()
+    .anchors.map(anchor => ({ seaC: anchor.seaC, km: distanceKm(spot, anchor) }))
+    .filter(({ seaC, km }) => seaC && km <= SEA_KM)
+    .sort((a, b) => a.km - b.km);
+  return nearest?.seaC?.[month - 1] ?? null;
+}

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as z from 'zod';
+import { BACKEND_DIR } from '../paths';
 
-const GUIDE_DIR = join(__dirname, '../../data/guide');
+const GUIDE_DIR = join(BACKEND_DIR, 'data/guide');
 
 /** A reader for one of the guide's data files, which loads and validates it on first use. */
 export function guideFile<T>(name: string, schema: z.ZodType<T>): () => T {

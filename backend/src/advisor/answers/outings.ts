@@ -1,0 +1,71 @@
+import { ADULT_AGE, ageInWords } from '@countdown/core';
+import type { Destination, Sight } from '../../guide/destination-schema';
+import { plainWords, suitableSights } from '../../guide/destinations';
+import type { TripFacts } from '../trip-facts';
+import { kindsAskedFor } from './outing-kinds';
+import { bullets, childrenInWords, monthName, sentences } from './wording';
+import { fitsWish, type Wish, wishIn } from './wish';
+
+const MOST_SIGHTS = 5;
+
+function forWhom({ brief }: TripFacts, wish: Wish): string {
+  if (wish.whom) {
+    return ` for ${wish.whom}`;
+  }
+  return brief.party.childAges.length > 0 ? ` with ${childrenInWords(brief.party)}` : '';
+}
+
+/** The best known stay first, except that children's favourites lead when they were asked for. */
+function ranked(sights: Sight[], wish: Wish): Sight[] {
+  const appeal = (sight: Sight): number => {
+    if (!wish.forChildren) {
+      return 0;
+    }
+    const madeForChildren = Number(sight.maxAge !== undefined);
+    return wish.age >= 12 ? Number(sight.minAge >= 5) + madeForChildren : madeForChildren;
+  };
+  return [...sights].sort((a, b) => appeal(b) - appeal(a)).slice(0, MOST_SIGHTS);
+}
+
+function guideSights(trip: TripFacts, destination: Destination, asked: string): string | null {
+  const wish = wishIn(trip, asked);
+  const kinds = kindsAskedFor(asked);
+  const sights = suitableSights(destination, wish.age, trip.mainMonth).filter(
+    sight =>
+      fitsWish(sight, wish) &&
+      (kinds.length === 0 || kinds.some(kind => kind.test(plainWords(sight.name)))),
+  );
+  if (sights.length === 0) {
+    return null;
+  }
+  const outOfSeason = /\bbeach\b/.test(asked) && !destination.beachMonths.includes(trip.mainMonth);
+  return bullets(
+    `${wish.heading} in ${destination.name} in ${monthName(trip.mainMonth)}${forWhom(trip, wish)}:`,
+    ranked(sights, wish).map(({ name, note }) => `${name}. ${note}`),
+    outOfSeason && 'Your dates are outside the bathing season.',
+  );
+}
+
+export function outings(trip: TripFacts, asked: string): string | null {
+  return trip.destination && guideSights(trip, trip.destination, asked);
+}
+
+export function namedSight(trip: TripFacts, asked: string): string | null {
+  const mark = /thesight (\d+)/.exec(asked);
+  const sight = mark && trip.destination?.sights[Number(mark[1])];
+  if (!sight) {
+    return null;
+  }
+  const { age } = wishIn(trip, asked.replace(mark[0], ''));
+  const { name, note, minAge, maxAge = ADULT_AGE, months, indoors, wholeDay } = sight;
+  const child = `a child aged ${ageInWords(age)}`;
+  return sentences(
+    `${name} is ${indoors ? 'indoors' : 'mostly outdoors'}${wholeDay ? ', takes a whole day' : ''} and suits ${minAge === 0 ? 'all ages' : `ages ${minAge} and up`}.`,
+    age < minAge && `It is not ideal for ${child}.`,
+    age > maxAge && 'It is aimed at younger visitors.',
+    months &&
+      !months.includes(trip.mainMonth) &&
+      `It is out of season in ${monthName(trip.mainMonth)}.`,
+    note,
+  );
+}
