@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Tappable from '../components/Tappable';
-import { colors, radius, size, space } from '../lib/theme';
+import { colors, radius, space } from '../lib/theme';
 import { usePreviewMoments } from './usePreviewMoments';
-import WidgetPreview from './WidgetPreview';
+import WidgetPreview, { type PreviewSize } from './WidgetPreview';
 
 interface WidgetGalleryProps {
   trips: WidgetTrip[];
@@ -19,6 +19,14 @@ export default function WidgetGallery({ trips }: WidgetGalleryProps): ReactNode 
   if (!chosen) {
     return null;
   }
+  const captioned = (name: PreviewSize, caption: string = name): ReactNode => (
+    <View style={styles.size}>
+      <WidgetPreview size={name} entry={chosen.entry} />
+      <AppText variant="label" quiet>
+        {caption}
+      </AppText>
+    </View>
+  );
   return (
     <>
       {moments.length > 1 && (
@@ -37,25 +45,10 @@ export default function WidgetGallery({ trips }: WidgetGalleryProps): ReactNode 
           ))}
         </View>
       )}
-      <View style={styles.size}>
-        <WidgetPreview size="Medium" entry={chosen.entry} />
-        <AppText variant="label" quiet>
-          Medium
-        </AppText>
-      </View>
+      {captioned('Medium')}
       <View style={styles.pair}>
-        <View style={styles.size}>
-          <WidgetPreview size="Small" entry={chosen.entry} />
-          <AppText variant="label" quiet>
-            Small
-          </AppText>
-        </View>
-        <View style={[styles.size, styles.rest]}>
-          <WidgetPreview size="Lock screen" entry={chosen.entry} />
-          <AppText variant="label" quiet>
-            iPhone lock screen
-          </AppText>
-        </View>
+        {captioned('Small')}
+        <View style={styles.rest}>{captioned('Lock screen', 'iPhone lock screen')}</View>
       </View>
     </>
   );
@@ -65,7 +58,6 @@ const styles = StyleSheet.create({
   moments: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   moment: {
     flexGrow: 1,
-    minHeight: size.target,
     paddingHorizontal: space.m,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,8 +5,10 @@ import Dial from '../components/Countdown/Dial';
 import Icon from '../components/Icon';
 import { colors, space } from '../lib/theme';
 
+export type PreviewSize = 'Small' | 'Medium' | 'Lock screen';
+
 interface WidgetPreviewProps {
-  size: 'Small' | 'Medium' | 'Lock screen';
+  size: PreviewSize;
   entry: WidgetEntry;
 }
 
