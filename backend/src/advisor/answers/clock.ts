@@ -59,7 +59,9 @@ export function timeDifference({ brief, place, youngest }: TripFacts): string {
       ? 'on the same time as'
       : `${duration(Math.abs(gap))} ${gap > 0 ? 'ahead of' : 'behind'}`;
   const gap = gapOn(brief.startDate);
-  const change = tripDates(brief).find(date => gapOn(date) !== gap);
+  const changes = tripDates(brief)
+    .slice(1)
+    .filter(date => gapOn(date) !== gapOn(addDays(date, -1)));
   const noonHere = instantOf(brief.startDate, '12:00', timeZone);
   const atHome = homeTimeZone && wallClockAt(noonHere, homeTimeZone);
   const otherDay = {
@@ -70,7 +72,9 @@ export function timeDifference({ brief, place, youngest }: TripFacts): string {
   return sentences(
     `On your dates ${place} is ${inWords(gap)} ${home}.`,
     atHome && gap !== 0 && `Midday there is ${atHome.time}${otherDay[atHome.date] ?? ''} at home.`,
-    change && `A clock change on ${formats.day(change)} puts it ${inWords(gapOn(change))} ${home}.`,
+    ...changes.map(
+      date => `After a clock change on ${formats.day(date)} it is ${inWords(gapOn(date))} ${home}.`,
+    ),
     !homeTimeZone && "Set the trip's home time zone to compare it with home.",
     atHome &&
       bodyClockGap >= JET_LAG_MINUTES &&

@@ -2,6 +2,7 @@ import { ADULT_AGE, ageInWords } from '@countdown/core';
 import type { Destination, Sight } from '../../guide/destination-schema';
 import { plainWords, suitableSights } from '../../guide/destinations';
 import type { TripFacts } from '../trip-facts';
+import { generalIdeas } from './general-ideas';
 import { kindsAskedFor } from './outing-kinds';
 import { bullets, childrenInWords, monthName, sentences } from './wording';
 import { fitsWish, type Wish, wishIn } from './wish';
@@ -21,7 +22,9 @@ function ranked(sights: Sight[], wish: Wish): Sight[] {
     if (!wish.forChildren) {
       return 0;
     }
-    const madeForChildren = Number(sight.maxAge !== undefined);
+    const madeForChildren = Number(
+      sight.maxAge !== undefined || (sight.playground && wish.age < 10),
+    );
     return wish.age >= 12 ? Number(sight.minAge >= 5) + madeForChildren : madeForChildren;
   };
   return [...sights].sort((a, b) => appeal(b) - appeal(a)).slice(0, MOST_SIGHTS);
@@ -47,7 +50,23 @@ function guideSights(trip: TripFacts, destination: Destination, asked: string): 
 }
 
 export function outings(trip: TripFacts, asked: string): string | null {
-  return trip.destination && guideSights(trip, trip.destination, asked);
+  if (trip.destination) {
+    return guideSights(trip, trip.destination, asked);
+  }
+  const wantsNames =
+    /\b(see|seeing|sight|sightseeing|attraction|landmark|highlight|miss|missed|unmissable|must|visit|famous|top|place|day trip|excursion|bucket)\b/;
+  if (kindsAskedFor(asked).length > 0 || wantsNames.test(asked)) {
+    return null;
+  }
+  const wish = wishIn(trip, asked);
+  const ideas = generalIdeas(trip, wish).slice(0, MOST_SIGHTS);
+  return ideas.length === 0
+    ? null
+    : bullets(
+        `I have no list of sights for ${trip.place}, so these are general ideas. ${wish.heading} in ${monthName(trip.mainMonth)}${forWhom(trip, wish)}:`,
+        ideas,
+        'The local tourist office will know the best places for each.',
+      );
 }
 
 export function namedSight(trip: TripFacts, asked: string): string | null {

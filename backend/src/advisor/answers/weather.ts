@@ -38,10 +38,15 @@ function snowInWords({ highC, lowC, rainDays }: Climate): string {
   return highC <= 2 && rainDays > 3 ? 'Snow is likely.' : 'It can be cold enough for snow.';
 }
 
+const MONTH_WORDINGS: Record<string, string> = {
+  May: '(in|for|during|early|mid|late|of) may',
+  December: '(december|christmas)',
+};
+
 /** The months named in the question, else those that hold more than a day or two of the trip. */
 function monthsAskedAbout(trip: TripFacts, asked: string): number[] {
   const named = MONTH_NAMES.flatMap((name, index) => {
-    const word = name === 'May' ? '(in|for|during|early|mid|late|of) may' : name.toLowerCase();
+    const word = MONTH_WORDINGS[name] ?? name.toLowerCase();
     return new RegExp(`\\b${word}\\b`).test(asked) ? [index + 1] : [];
   });
   const daysIn = (month: number): number =>

@@ -67,13 +67,13 @@ export function wishIn({ youngest }: TripFacts, asked: string): Wish {
 }
 
 export const fitsWish = (
-  outing: Pick<Sight, 'indoors' | 'parts' | 'wholeDay'>,
+  outing: Pick<Sight, 'indoors' | 'parts'> & Partial<Pick<Sight, 'wholeDay' | 'farOut'>>,
   { setting }: Wish,
 ): boolean =>
   ({
     indoors: outing.indoors && outing.parts.some(part => part !== 'evening'),
     outdoors: !outing.indoors,
     evening: outing.parts.includes('evening'),
-    wholeDay: outing.wholeDay,
+    wholeDay: Boolean(outing.wholeDay && outing.farOut),
     any: true,
   })[setting];

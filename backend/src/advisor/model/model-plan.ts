@@ -1,6 +1,7 @@
 import { DAY_PARTS, slotTextSchema } from '@countdown/core';
 import * as z from 'zod';
-import { plainWords, suitableSights } from '../../guide/destinations';
+import { suitableSights } from '../../guide/destinations';
+import { mentionedSights } from '../plans/mentions';
 import type { DayIdeas, PlanRequest } from '../trip-brief';
 import type { TripFacts } from '../trip-facts';
 import { factSheet, refusePricesAndLinks } from './fact-sheet';
@@ -19,19 +20,14 @@ Group sights by area and use none twice. Keep the first and last days light, and
 Give small children a rest and an early evening. Invent no place, and give no prices, opening hours or links.
 Reply as JSON: {"days": [{"date", "morning": {"title", "notes"}, "afternoon": {…}, "evening": {…}}]}.`;
 
-/** The guide's sights that these titles name. */
-function sightsIn({ destination }: TripFacts, titles: string[]): string[] {
-  const text = titles.map(title => ` ${plainWords(title)} `).join('|');
-  return (destination?.sights ?? [])
-    .map(({ name }) => name)
-    .filter(name => text.includes(` ${plainWords(name).replace(/^the /, '')} `));
-}
+const sightsIn = ({ destination }: TripFacts, slots: { title: string }[]): string[] =>
+  mentionedSights(destination?.sights ?? [], slots).map(({ name }) => name);
 
 /** Slots are typed by people and may hold names, so the model hears only of the sights in them. */
 const sightsInSlots = (trip: TripFacts, { existing }: PlanRequest, kept: boolean): string[] =>
   sightsIn(
     trip,
-    existing.filter(slot => slot.kept === kept).map(({ title }) => title),
+    existing.filter(slot => slot.kept === kept),
   );
 
 function checkPlan(trip: TripFacts, request: PlanRequest, days: DayIdeas[]): void {
@@ -49,10 +45,7 @@ function checkPlan(trip: TripFacts, request: PlanRequest, days: DayIdeas[]): voi
     const suitable = destination
       ? suitableSights(destination, youngest, Number(day.date.slice(5, 7)))
       : [];
-    for (const name of sightsIn(
-      trip,
-      slots.map(({ title }) => title),
-    )) {
+    for (const name of sightsIn(trip, slots)) {
       if (planned.has(name) || !suitable.some(sight => sight.name === name)) {
         throw new Error(`it planned ${name} twice, or for the wrong age or season`);
       }

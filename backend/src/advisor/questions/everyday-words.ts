@@ -13,9 +13,9 @@ export const EVERYDAY_WORDS: ReadonlySet<string> = new Set(
     any some all both each other else more most much many lot lots bit little very really quite
     pretty just still even only ever actually generally usually normally typically typical usual
     normal average roughly approximately approx likely probably maybe mostly mainly main enough
-    like kind sort type thing things stuff something anything everything way
+    like kind sort type thing stuff something anything everything way
     please thanks thank hi hello hey ok okay oh well quick question wondering wonder know tell
-    think reckon guess sure idea ideas tip advice suggest suggestion recommend recommended
+    think reckon guess sure idea tip advice suggest suggestion recommend recommended
     recommendation help info information give list expect expected supposed meant look looking
     good best better great nice decent ideal fine alright worth important essential necessary
     possible easy easiest right proper special particular definitely okay top few couple

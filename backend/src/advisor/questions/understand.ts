@@ -14,6 +14,7 @@ export type Ask =
   | { kind: 'unknown' };
 
 const POINTS_AT_A_PLACE = /^(in|at|near|from|around)$/;
+const NICE_THE_CITY = /\b(in|at|near|to|around) nice\b(?! (weather|area|place))/;
 /** An aside with one of these asks for something more particular than a general answer. */
 const PARTICULAR_NEED =
   phrases(`love, loves, likes, obsessed, into, mad, keen, fan, interested, hate, hates, wants,
@@ -40,6 +41,9 @@ function foreignWords(text: string, topic: Topic): { count: number; anotherPlace
 function accountsFor(topic: Topic, text: string): boolean {
   const cued = topic.cues.test(text);
   if (!(cued || topic.hints?.test(text)) || topic.unless?.test(text)) {
+    return false;
+  }
+  if (NICE_THE_CITY.test(text)) {
     return false;
   }
   const { count, anotherPlace } = foreignWords(text, topic);
