@@ -10,6 +10,7 @@ import { HttpModule } from './http/http.module';
 import { PlacesModule } from './places/places.module';
 import { PlanModule } from './plan/plan.module';
 import { PurchasesModule } from './purchases/purchases.module';
+import { QuestionsModule } from './questions/questions.module';
 import { RemindersModule } from './reminders/reminders.module';
 import { SettingsModule } from './settings/settings.module';
 import { ShareModule } from './share/share.module';
@@ -26,6 +27,7 @@ import { TripsModule } from './trips/trips.module';
     TripsModule,
     PlanModule,
     ShareModule,
+    QuestionsModule,
     PlacesModule,
     AccountsModule,
     CompanionsModule,

@@ -8,6 +8,9 @@ import { setUpHttp } from './http/set-up-http';
 import { exitWith, OperatorError } from './operator-error';
 import { Settings } from './settings/settings';
 
+/** Longer than a proxy's usual minute, so that it never reuses a connection just as it closes. */
+const KEEP_ALIVE_MS = 65_000;
+
 /** Takes no new connections, lets requests in progress finish, then closes the database. */
 async function stop(app: NestExpressApplication): Promise<void> {
   const server = app.getHttpServer();
@@ -30,6 +33,7 @@ export async function startServer(
     logger: false,
   });
   setUpHttp(app);
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   await app.init();
   await prepare?.(app);
 

@@ -36,8 +36,8 @@ export interface Caller {
   sessionId: string;
   userId: string | null;
   shareLinkId: string | null;
-  /** Whether the account has Premium now. */
-  subscribed: boolean;
+  /** Changes when the account's Premium starts, is extended or ends. */
+  premiumVersion: string;
   trip: TripStamp | null;
 }
 
@@ -50,6 +50,6 @@ const fromCaller = (pick: (caller: Caller) => unknown): (() => ParameterDecorato
 
 export const UserId = fromCaller(caller => caller.userId);
 export const SessionId = fromCaller(caller => caller.sessionId);
-export const Subscribed = fromCaller(caller => caller.subscribed);
+export const PremiumVersion = fromCaller(caller => caller.premiumVersion);
 /** The trip named by `:tripId` or `:token`. The guard has checked that the caller may use it. */
 export const GuardedTrip = fromCaller(caller => caller.trip);

@@ -82,9 +82,9 @@ export class SessionsService {
       });
     }
     const { userId, shareLinkId, version } = session;
-    const subscribed = this.isSubscribed(session);
-    const trip = tripId && version ? { id: tripId, version: `${version} ${subscribed}` } : null;
-    return { sessionId, userId, shareLinkId, subscribed, trip };
+    const premiumVersion = this.premiumVersion(session);
+    const trip = tripId && version ? { id: tripId, version: `${version} ${premiumVersion}` } : null;
+    return { sessionId, userId, shareLinkId, premiumVersion, trip };
   }
 
   /** Revoked, deleted and unknown tokens are refused alike. */
@@ -95,12 +95,14 @@ export class SessionsService {
     if (!link) {
       throw linkInactive();
     }
-    const version = `${link.version} ${this.isSubscribed(link)}`;
+    const version = `${link.version} ${this.premiumVersion(link)}`;
     return { id: link.id, trip: { id: link.tripId, version } };
   }
 
-  private isSubscribed({ premiumUntil }: { premiumUntil: Date | null }): boolean {
-    return isPremium('free', premiumUntil?.getTime() ?? null, this.clock.now());
+  /** Premium lapses with no write, so the clock is part of its version. */
+  private premiumVersion({ premiumUntil }: { premiumUntil: Date | null }): string {
+    const untilMs = premiumUntil?.getTime() ?? null;
+    return `${untilMs} ${isPremium('free', untilMs, this.clock.now())}`;
   }
 
   private sessionIdIn(token: string): string {

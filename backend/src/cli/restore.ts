@@ -44,7 +44,7 @@ export const restore: Command = {
     try {
       await client.query('BEGIN');
       const total = await load(client, path);
-      await client.query('COMMIT; ANALYZE');
+      await client.query('COMMIT');
       return `Restored ${countOf(total, 'row')} from ${path}.`;
     } catch (error) {
       await client.query('ROLLBACK');

@@ -1,7 +1,7 @@
 import { type Trip, tripSchema } from '@countdown/core';
 import { Body, Controller, Delete, Get, Patch, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
-import { GuardedTrip, Subscribed, type TripStamp, UserId } from '../access/access';
+import { GuardedTrip, PremiumVersion, type TripStamp, UserId } from '../access/access';
 import { Replies } from '../http/openapi';
 import { ReplyCache } from '../http/reply-cache';
 import { TripChangeDto, TripInputDto } from './trips.dto';
@@ -18,10 +18,10 @@ export class TripsController {
   @Replies(200, tripSchema.array())
   async list(
     @UserId() userId: string,
-    @Subscribed() subscribed: boolean,
+    @PremiumVersion() premiumVersion: string,
     @Res() response: Response,
   ): Promise<void> {
-    const version = `${await this.trips.listVersion(userId)} ${subscribed}`;
+    const version = `${await this.trips.listVersion(userId)} ${premiumVersion}`;
     return this.cache.send(response, `trips ${userId}`, version, () => this.trips.list(userId));
   }
 
