@@ -23,8 +23,8 @@ function filesUnder(folder: string): string[] {
 
 function fingerprint(): string {
   const hash = createHash('sha256');
-  const shared = ['distance', 'index-file', 'words'].map(name =>
-    join(backend, `src/places/${name}.ts`),
+  const shared = ['guide/distance', 'places/index-file', 'places/words'].map(name =>
+    join(backend, `src/${name}.ts`),
   );
   for (const file of [...filesUnder('data/places'), ...filesUnder('scripts/places'), ...shared]) {
     hash.update(readFileSync(file));

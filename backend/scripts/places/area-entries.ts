@@ -1,4 +1,4 @@
-import type { Point } from '../../src/places/distance';
+import type { Coordinates } from '../../src/guide/distance';
 import { withoutKindWords, wordsOf } from '../../src/places/words';
 import type { AreaNames } from './area-names';
 import type { Entry } from './entry';
@@ -20,7 +20,7 @@ function centralTown(towns: readonly Entry[]): Entry {
   const byZone = new Map<string, Entry[]>();
   towns.forEach(town => addTo(byZone, town.timeZone, town));
   const main = [...byZone.values()].sort((a, b) => peopleIn(b) - peopleIn(a))[0]!;
-  const mean = (axis: keyof Point): number =>
+  const mean = (axis: keyof Coordinates): number =>
     main.reduce((sum, town) => sum + town[axis] * (town.population + 1), 0) / peopleIn(main);
   return nearestOf(main, { latitude: mean('latitude'), longitude: mean('longitude') })!;
 }

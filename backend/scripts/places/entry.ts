@@ -1,7 +1,7 @@
-import type { Point } from '../../src/places/distance';
+import type { Coordinates } from '../../src/guide/distance';
 
 /** A place on its way into the index. */
-export interface Entry extends Point {
+export interface Entry extends Coordinates {
   name: string;
   /** Names as good as its own. */
   alsoCalled: string[];

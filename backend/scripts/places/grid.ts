@@ -1,9 +1,9 @@
-import { kmBetween, type Point } from '../../src/places/distance';
+import { distanceKm, type Coordinates } from '../../src/guide/distance';
 import type { Entry } from './entry';
 
 const CELLS_PER_DEGREE = 4;
 
-const cellOf = ({ latitude, longitude }: Point, north = 0, east = 0): number =>
+const cellOf = ({ latitude, longitude }: Coordinates, north = 0, east = 0): number =>
   (Math.floor(latitude * CELLS_PER_DEGREE) + north) * 10_000 +
   Math.floor(longitude * CELLS_PER_DEGREE) +
   east;
@@ -21,7 +21,7 @@ export class Grid {
   }
 
   /** The country's towns in the point's cell and the eight around it: roughly 25 km each way. */
-  around(point: Point, countryCode: string): Entry[] {
+  around(point: Coordinates, countryCode: string): Entry[] {
     const towns: Entry[] = [];
     for (const north of [-1, 0, 1]) {
       for (const east of [-1, 0, 1]) {
@@ -31,14 +31,14 @@ export class Grid {
     return towns.filter(town => town.countryCode === countryCode);
   }
 
-  nearest(point: Point, countryCode: string): Entry | undefined {
+  nearest(point: Coordinates, countryCode: string): Entry | undefined {
     const close = this.around(point, countryCode);
     return nearestOf(close.length > 0 ? close : (this.countries.get(countryCode) ?? []), point);
   }
 }
 
-export function nearestOf(entries: readonly Entry[], point: Point): Entry | undefined {
-  const distances = entries.map(entry => kmBetween(entry, point));
+export function nearestOf(entries: readonly Entry[], point: Coordinates): Entry | undefined {
+  const distances = entries.map(entry => distanceKm(entry, point));
   return entries[distances.indexOf(distances.reduce((a, b) => Math.min(a, b), Infinity))];
 }
 

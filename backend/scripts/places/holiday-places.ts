@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { kmBetween } from '../../src/places/distance';
+import { distanceKm } from '../../src/guide/distance';
 import { keyOf } from '../../src/places/words';
 import type { AreaNames } from './area-names';
 import type { Entry } from './entry';
@@ -80,13 +80,13 @@ class HolidayMerger {
       throw new Error(`lies in ${timeZone}, not ${place.zone ?? `${neighbour.name}'s zone`}`);
     }
     const same = this.namesakes(place.name, place.country).filter(
-      entry => entry.kind === 'area' || kmBetween(entry, point) <= SAME_PLACE_KM,
+      entry => entry.kind === 'area' || distanceKm(entry, point) <= SAME_PLACE_KM,
     );
     if (same.some(entry => this.written.has(entry))) {
       throw new Error('is listed twice');
     }
     same.forEach(entry => this.entries.delete(entry));
-    const isInNeighboursRegion = place.in || kmBetween(neighbour, point) <= SAME_REGION_KM;
+    const isInNeighboursRegion = place.in || distanceKm(neighbour, point) <= SAME_REGION_KM;
     const entry: Entry = {
       ...neighbour,
       ...point,
@@ -97,7 +97,7 @@ class HolidayMerger {
       state: isInNeighboursRegion ? neighbour.state : '',
       county: isInNeighboursRegion ? neighbour.county : '',
       timeZone,
-      elevation: kmBetween(neighbour, point) <= SAME_HEIGHT_KM ? neighbour.elevation : null,
+      elevation: distanceKm(neighbour, point) <= SAME_HEIGHT_KM ? neighbour.elevation : null,
       weight: Math.max(0, ...same.map(each => each.weight)),
     };
     this.entries.add(entry);
@@ -120,7 +120,7 @@ class HolidayMerger {
             this.known.filter(
               each =>
                 each.countryCode === country &&
-                kmBetween(each, point) < 400 &&
+                distanceKm(each, point) < 400 &&
                 this.areas.isIn(each, area),
             ),
             point,

@@ -29,7 +29,7 @@ const SPELLINGS = new Map(
 );
 /** What follows these tells namesakes apart, and is often left off: "Jerez de la Frontera". */
 const SUFFIX_STARTS = new Set(
-  'upon on by next under am an im ob bei in sur en de del di da do'.split(' '),
+  'aan upon on by next under am an im ob bei in sur en de del di da do'.split(' '),
 );
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
@@ -52,9 +52,16 @@ export function areaKeysOf(name: string): string[] {
   return [...spellingsOf(words), ...spellingsOf(withoutKindWords(words))];
 }
 
+/** "Mount Rainier National Park" gives "Rainier" and "Mount Rainier". */
 function shortFormsOf(words: readonly string[]): string[][] {
+  const bare = withoutKindWords(words);
+  const forms = bare.length < words.length ? [bare] : [];
+  const bareEnd = words.lastIndexOf(bare.at(-1) ?? '') + 1;
+  for (let end = Math.max(bareEnd, 2); end < words.length; end++) {
+    forms.push(words.slice(0, end));
+  }
   const suffixAt = words.findIndex((word, at) => at > 0 && SUFFIX_STARTS.has(word));
-  return [words, ...(suffixAt > 0 ? [words.slice(0, suffixAt)] : [])].map(withoutKindWords);
+  return suffixAt > 0 ? [...forms, withoutKindWords(words.slice(0, suffixAt))] : forms;
 }
 
 /** Every key that finds a place, with its weight. */

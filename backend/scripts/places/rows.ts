@@ -1,4 +1,4 @@
-import { kmBetween } from '../../src/places/distance';
+import { distanceKm } from '../../src/guide/distance';
 import { keyOf } from '../../src/places/words';
 import type { AreaNames } from './area-names';
 import type { Entry } from './entry';
@@ -26,7 +26,7 @@ export function distinctRows(entries: readonly Entry[], names: AreaNames): Row[]
         ({ entry: other }) =>
           (other.kind === 'area' && entry.kind === 'area') ||
           names.nameOf(other.county) === names.nameOf(entry.county) ||
-          kmBetween(other, entry) < SAME_TOWN_KM,
+          distanceKm(other, entry) < SAME_TOWN_KM,
       );
     if (twin) {
       twin.entry.aliases.push(...entry.aliases);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { kmBetween } from '../../src/places/distance';
+import { distanceKm } from '../../src/guide/distance';
 import { NO_ELEVATION } from '../../src/places/index-file';
 import type { Entry } from './entry';
 import { Grid } from './grid';
@@ -93,7 +93,7 @@ const spotOf = ({ latitude, longitude }: Entry): string => `${latitude},${longit
 function movedOrRenamed(recent: Entry, close: readonly Entry[]): Entry | undefined {
   return (
     close.find(town => town.name === recent.name) ??
-    close.find(town => kmBetween(town, recent) < SAME_SPOT_KM) ??
+    close.find(town => distanceKm(town, recent) < SAME_SPOT_KM) ??
     close.find(town => town.aliases.includes(recent.name))
   );
 }

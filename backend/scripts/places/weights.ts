@@ -3,6 +3,9 @@
 /** Where the app's users mostly live and go, a town outranks a namesake three times its size. */
 const FAMILIAR = new Set('AT AU CA CH DE ES FR GB GR HR IE IT NL NZ PT US'.split(' '));
 const FAMILIAR_BONUS = 0.5;
+/** A small British or Irish town is more often visited than the larger one named after it. */
+const ORIGINAL = new Set(['GB', 'IE']);
+const ORIGINAL_BONUS = 0.35;
 const SMALLEST_POPULATION = 500;
 const SUBURB_PENALTY = 0.5;
 const CAPITAL_BONUS = 0.5;
@@ -14,7 +17,8 @@ export const FAME_WEIGHTS = { 1: 6.2, 2: 7, 3: 7.8 } as const;
 
 const sizeWeight = (population: number, countryCode: string): number =>
   Math.log10(Math.max(population, SMALLEST_POPULATION)) +
-  (FAMILIAR.has(countryCode) ? FAMILIAR_BONUS : 0);
+  (FAMILIAR.has(countryCode) ? FAMILIAR_BONUS : 0) +
+  (ORIGINAL.has(countryCode) ? ORIGINAL_BONUS : 0);
 
 export const townWeight = (population: number, countryCode: string, featureCode: string): number =>
   sizeWeight(population, countryCode) +

@@ -1,6 +1,6 @@
 import { find } from 'geo-tz/all';
 import moment from 'moment-timezone';
-import type { Point } from '../../src/places/distance';
+import type { Coordinates } from '../../src/guide/distance';
 
 const zonesByCountry = new Map<string, string[]>();
 
@@ -20,7 +20,11 @@ export const isZoneOf = (countryCode: string, zone: string): boolean =>
  * The zone whose boundary holds the point, unless that is another country's or the sea's.
  * Where boundaries overlap, `preferred` wins.
  */
-export function zoneAt(point: Point, countryCode: string, preferred = ''): string | undefined {
+export function zoneAt(
+  point: Coordinates,
+  countryCode: string,
+  preferred = '',
+): string | undefined {
   const zones = find(point.latitude, point.longitude).filter(zone => isZoneOf(countryCode, zone));
   return zones.includes(preferred) ? preferred : zones[0];
 }

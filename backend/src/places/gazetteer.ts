@@ -1,5 +1,5 @@
 import type { Place } from '@countdown/core';
-import type { Point } from './distance';
+import type { Coordinates } from '../guide/distance';
 import { type IndexFile, NO_ELEVATION, type Setting } from './index-file';
 import { KeyTable } from './key-table';
 
@@ -19,7 +19,7 @@ export class Gazetteer {
     return this.file.settings[this.file.settingIds[row]!]!;
   }
 
-  point(row: number): Point {
+  point(row: number): Coordinates {
     return {
       latitude: toFourDecimals(this.file.latitudes[row]!),
       longitude: toFourDecimals(this.file.longitudes[row]!),

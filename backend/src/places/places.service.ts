@@ -1,6 +1,6 @@
 import type { Place } from '@countdown/core';
 import { Injectable } from '@nestjs/common';
-import { kmBetween } from './distance';
+import { distanceKm } from '../guide/distance';
 import { Gazetteer } from './gazetteer';
 import { readIndexFile } from './index-file';
 import { Ranking } from './ranking';
@@ -48,7 +48,7 @@ export class PlacesService {
     const place = gazetteer.place(best.row);
     const hasRival = others.some(
       ({ row, score }) =>
-        best.score - score < CLEAR_LEAD && kmBetween(place, gazetteer.point(row)) > SAME_PLACE_KM,
+        best.score - score < CLEAR_LEAD && distanceKm(place, gazetteer.point(row)) > SAME_PLACE_KM,
     );
     return hasRival ? null : { ...place, elevation: gazetteer.elevation(best.row) };
   }

@@ -1,4 +1,4 @@
-import { kmBetween } from './distance';
+import { distanceKm } from '../guide/distance';
 import type { Gazetteer } from './gazetteer';
 import type { Span } from './key-table';
 import { MIN_LETTERS_FOR_TYPO, PENALTY } from './penalties';
@@ -53,7 +53,7 @@ export class QualifierReader {
           // Rows are in order of weight, and the better known place is the one that locates.
           other < row &&
           gazetteer.setting(other).countryCode === setting.countryCode &&
-          kmBetween(gazetteer.point(row), gazetteer.point(other)) <= NEIGHBOUR_KM,
+          distanceKm(gazetteer.point(row), gazetteer.point(other)) <= NEIGHBOUR_KM,
       );
       return setting.areas.reduce(
         (least, area) => Math.min(least, areas.get(area) ?? Infinity),

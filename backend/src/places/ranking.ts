@@ -10,8 +10,9 @@ const RESULTS = 8;
 /** A guess is listed only if it scores nearly as well as the best match. */
 const GUESS_MARGIN = 2;
 const TOP_WEIGHT = 8.5;
-/** Among unknown words, only a well-known name is more than chance. */
-const MIN_WEIGHT_AMONG_UNKNOWN = 5.2;
+/** Among unknown words, only a well-known name or a long one is more than chance. */
+const WELL_KNOWN_WEIGHT = 5.2;
+const LONG_NAME_LETTERS = 9;
 
 /** Scores places against readings of one query. Each method takes a further liberty. */
 export class Ranking {
@@ -55,16 +56,18 @@ export class Ranking {
     }
   }
 
-  /** Finds a well-known place among other words, such as a hotel's name. */
+  /** Finds a place among other words, such as a hotel's name. */
   addAmongUnknownWords(reading: Reading): void {
     const { name } = reading;
     for (let from = 0; from < name.length; from++) {
       for (let to = from + 1; to <= name.length; to++) {
         const run = name.slice(from, to);
         const unknown = name.length - run.length;
-        if (unknown > 0 && withoutKindWords(run).join('').length >= MIN_LETTERS_FOR_TYPO) {
+        const letters = withoutKindWords(run).join('').length;
+        if (unknown > 0 && letters >= MIN_LETTERS_FOR_TYPO) {
           const penalty = PENALTY.unknownWords + unknown;
-          const bar = Math.max(this.guessBar, MIN_WEIGHT_AMONG_UNKNOWN - penalty - reading.penalty);
+          const minWeight = letters >= LONG_NAME_LETTERS ? 0 : WELL_KNOWN_WEIGHT;
+          const bar = Math.max(this.guessBar, minWeight - penalty - reading.penalty);
           this.addWhole(this.find(run), reading, penalty, bar);
         }
       }
