@@ -15,7 +15,7 @@ import { TripLocator } from './trip-locator';
 export const MODEL_PATIENCE_MS = 18_000;
 
 const isOpenToModel = (ask: Ask): boolean =>
-  ask.kind === 'unknown' || (ask.kind === 'topic' && !ask.topic.official);
+  ask.kind !== 'refused' && !(ask.kind === 'topic' ? ask.topic : ask).official;
 
 /** Answers questions and writes plans: with the operator's model if there is one, else built in. */
 @Injectable()

@@ -3,6 +3,7 @@ import type { Spot } from '../guide/climate';
 import { countriesFile, type CountryFacts } from '../guide/countries';
 import type { Destination } from '../guide/destination-schema';
 import { findDestination, youngestAge } from '../guide/destinations';
+import { monthOf } from './plans/season';
 import type { TripBrief } from './trip-brief';
 
 /** What the place index adds to a trip. */
@@ -40,7 +41,7 @@ export function countryInSentence(code: string): string {
 }
 
 export function tripFacts(brief: TripBrief, whereabouts: Whereabouts, nowMs: number): TripFacts {
-  const monthOfEachDay = tripDates(brief).map(date => Number(date.slice(5, 7)));
+  const monthOfEachDay = tripDates(brief).map(monthOf);
   const destination = findDestination(brief);
   return {
     ...whereabouts,

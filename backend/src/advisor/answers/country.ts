@@ -7,10 +7,11 @@ import { sentences } from './wording';
 const currencyNames = new Intl.DisplayNames('en-GB', { type: 'currency' });
 
 const CARDS = {
-  everywhere: 'Cards and contactless work almost everywhere, so you need little cash.',
+  everywhere:
+    'Cards and contactless work almost everywhere, so you need little cash. Towns have cash machines.',
   widely:
     'Cards are widely accepted, but carry some cash for markets and small places. Towns have cash machines.',
-  cash: 'Many places take only cash, though larger hotels and shops take cards.',
+  cash: 'Many places take only cash, though larger hotels and shops take cards. Draw cash in the bigger towns.',
 };
 
 export function money({ brief, country, local }: TripFacts, asked: string): string | null {

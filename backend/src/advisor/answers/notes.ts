@@ -19,6 +19,7 @@ const fromNote =
 export const gettingAround = fromNote('gettingAround', 'Getting around', [
   [/\b(pushchair|stroller|buggy|pram)\b/, /pushchair/],
   [/\bairport\b/, /airport/],
+  [/\b(uber|ride hailing)\b/, /uber|ride hail/],
   [/\b(bike|cycle|cycling)\b/, /bike|cycl/],
   [/\b(ferry|ferries)\b/, /ferr|boat/],
   [/^(?!.*\b(or|around|transport)\b).*\b(taxi|cab)\b/, /taxi|cab\b|ride/],

@@ -11,7 +11,12 @@ const KINDS: [asked: string, named: string][] = [
     'animal|wildlife',
     'zoo|aquari|oceanari|safari|wildlife|monkey|whale|dolphin|bird|sanctuary|penguin|turtle|farm|loro parque',
   ],
-  ['museum|gallery', 'muse|galler|louvre|uffizi'],
+  [
+    'art',
+    '\\bart\\b|galler(y|ia)|louvre|orsay|uffizi|prado|rijks|gogh|picasso|miro|\\btate\\b|vatican muse',
+  ],
+  ['playground|play area|run around', 'playground'],
+  ['museum|gallery', 'muse|galler|galerie|science|louvre|uffizi'],
   ['beach', 'beach|playa|praia|platja'],
   [
     '(?<!(water|theme|amusement) )park|garden',

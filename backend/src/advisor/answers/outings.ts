@@ -4,7 +4,7 @@ import { plainWords, suitableSights } from '../../guide/destinations';
 import type { TripFacts } from '../trip-facts';
 import { generalIdeas } from './general-ideas';
 import { kindsAskedFor } from './outing-kinds';
-import { bullets, childrenInWords, monthName, sentences } from './wording';
+import { bullets, childrenInWords, monthName, monthsInWords, sentences } from './wording';
 import { fitsWish, type Wish, wishIn } from './wish';
 
 const MOST_SIGHTS = 5;
@@ -36,22 +36,31 @@ function guideSights(trip: TripFacts, destination: Destination, asked: string): 
   const sights = suitableSights(destination, wish.age, trip.mainMonth).filter(
     sight =>
       fitsWish(sight, wish) &&
-      (kinds.length === 0 || kinds.some(kind => kind.test(plainWords(sight.name)))),
+      (kinds.length === 0 ||
+        kinds.some(kind =>
+          kind.test(`${plainWords(sight.name)}${sight.playground ? ' playground' : ''}`),
+        )),
   );
   if (sights.length === 0) {
     return null;
   }
   const outOfSeason = /\bbeach\b/.test(asked) && !destination.beachMonths.includes(trip.mainMonth);
   return bullets(
-    `${wish.heading} in ${destination.name} in ${monthName(trip.mainMonth)}${forWhom(trip, wish)}:`,
-    ranked(sights, wish).map(({ name, note }) => `${name}. ${note}`),
+    `${wish.heading} in ${destination.name} in ${monthsInWords(trip.months)}${forWhom(trip, wish)}:`,
+    ranked(sights, wish).map(({ name, note, playground }) =>
+      sentences(
+        `${name}. ${note}`,
+        playground && wish.age < 12 && !/playground/i.test(note) && 'It has a playground.',
+      ),
+    ),
     outOfSeason && 'Your dates are outside the bathing season.',
   );
 }
 
 export function outings(trip: TripFacts, asked: string): string | null {
-  if (trip.destination) {
-    return guideSights(trip, trip.destination, asked);
+  const sights = trip.destination && guideSights(trip, trip.destination, asked);
+  if (sights) {
+    return sights;
   }
   const wantsNames =
     /\b(see|seeing|sight|sightseeing|attraction|landmark|highlight|miss|missed|unmissable|must|visit|famous|top|place|day trip|excursion|bucket)\b/;
@@ -63,7 +72,7 @@ export function outings(trip: TripFacts, asked: string): string | null {
   return ideas.length === 0
     ? null
     : bullets(
-        `I have no list of sights for ${trip.place}, so these are general ideas. ${wish.heading} in ${monthName(trip.mainMonth)}${forWhom(trip, wish)}:`,
+        `I have no sights to suggest for that in ${trip.place}, so these are general ideas. ${wish.heading} in ${monthsInWords(trip.months)}${forWhom(trip, wish)}:`,
         ideas,
         'The local tourist office will know the best places for each.',
       );

@@ -3,14 +3,14 @@ import { type Climate, typicalSeaC } from '../../guide/climate';
 import type { TripFacts } from '../trip-facts';
 import { adapterToPack } from './plugs';
 import { rainInWords, tripClimate } from './weather';
-import { bullets, degrees, monthName, sentences } from './wording';
+import { bullets, degrees, monthsInWords, sentences } from './wording';
 
 function clothes({ highC, lowC }: Climate): string {
   if (highC >= 22) {
     return `Light summer clothes${lowC < 18 ? ', and a jumper for the evenings' : ''}`;
   }
   if (highC >= 16) {
-    return 'Layers: T-shirts, long trousers, a jumper and a light jacket';
+    return `Layers: T-shirts, long trousers, a jumper and ${lowC < 8 ? 'a coat' : 'a light jacket'}`;
   }
   if (highC >= 10) {
     return 'A warm coat, jumpers and long trousers';
@@ -35,7 +35,7 @@ const VERDICTS: [asked: RegExp, verdict: (climate: Climate) => string][] = [
   [
     /\b(coat|jacket|jumper|sweater|hoodie|fleece|cardigan|layer)\b/,
     ({ highC, lowC }) => {
-      if (highC < 16) {
+      if (highC < 16 || lowC < 8) {
         return 'Yes, take a coat and a jumper.';
       }
       return lowC < 18 ? 'A jumper or light jacket is enough.' : 'You should not need warm layers.';
@@ -70,7 +70,7 @@ export function packing(trip: TripFacts, asked: string): string | null {
     return null;
   }
   const { highC, lowC, rainDays } = climate;
-  const month = monthName(trip.mainMonth);
+  const month = monthsInWords(trip.months);
   const range = `${degrees(highC)} by day and ${degrees(lowC)} at night`;
   const verdict = VERDICTS.find(([pattern]) => pattern.test(asked))?.[1](climate);
   const seaC = trip.spot && typicalSeaC(trip.spot, trip.mainMonth);

@@ -1,10 +1,22 @@
 import { tripDates } from '@countdown/core';
 import { type Climate, typicalClimate, typicalSeaC } from '../../guide/climate';
+import { monthOf } from '../plans/season';
 import type { TripFacts } from '../trip-facts';
 import { degrees, MONTH_NAMES, monthName, sentences } from './wording';
 
-export const tripClimate = ({ spot, mainMonth }: TripFacts): Climate | null =>
-  spot && typicalClimate(spot, mainMonth);
+const monthOfEachDay = ({ brief }: TripFacts): number[] => tripDates(brief).map(monthOf);
+
+/** The trip's months averaged, each by its share of the days. */
+export function tripClimate(trip: TripFacts): Climate | null {
+  const { spot, months } = trip;
+  const climates = new Map(months.map(month => [month, spot && typicalClimate(spot, month)]));
+  const days = monthOfEachDay(trip).flatMap(month => climates.get(month) ?? []);
+  const mean = (series: 'highC' | 'lowC' | 'rainDays'): number =>
+    Math.round(days.reduce((sum, day) => sum + day[series], 0) / days.length);
+  return days[0]
+    ? { ...days[0], highC: mean('highC'), lowC: mean('lowC'), rainDays: mean('rainDays') }
+    : null;
+}
 
 const FEELS: [fromC: number, word: string][] = [
   [34, 'very hot'],
@@ -15,7 +27,7 @@ const FEELS: [fromC: number, word: string][] = [
   [2, 'cold'],
 ];
 
-export const feelOf = ({ highC }: Climate): string =>
+const feelOf = ({ highC }: Climate): string =>
   FEELS.find(([fromC]) => highC >= fromC)?.[1] ?? 'very cold';
 
 export function rainInWords({ rainDays, lowC }: Climate): string {
@@ -50,7 +62,7 @@ function monthsAskedAbout(trip: TripFacts, asked: string): number[] {
     return new RegExp(`\\b${word}\\b`).test(asked) ? [index + 1] : [];
   });
   const daysIn = (month: number): number =>
-    tripDates(trip.brief).filter(date => Number(date.slice(5, 7)) === month).length;
+    monthOfEachDay(trip).filter(other => other === month).length;
   return named.length > 0
     ? named
     : trip.months.filter(month => month === trip.mainMonth || daysIn(month) > 2);

@@ -38,11 +38,11 @@ function namedAge(asked: string): { whom: string; age: number } | null {
   const ages = [...asked.matchAll(/(\w+)(?= (?:and (?:a )?\w+ )?year old)/g)]
     .map(([word]) => (NUMBERS.includes(word) ? NUMBERS.indexOf(word) + 1 : Number(word)))
     .filter(age => age >= 0);
-  if (ages.length > 0) {
-    const age = Math.min(...ages, ADULT_AGE);
-    return { age, whom: age < ADULT_AGE ? `age ${ageInWords(age)}` : 'adults' };
-  }
   const group = AGE_GROUPS.find(([pattern]) => pattern.test(asked));
+  if (ages.length > 0) {
+    const age = Math.min(...ages, group?.[2] ?? ADULT_AGE);
+    return { age, whom: age < ADULT_AGE ? `a child aged ${ageInWords(age)}` : 'adults' };
+  }
   return group ? { whom: group[1], age: group[2] } : null;
 }
 
@@ -67,13 +67,13 @@ export function wishIn({ youngest }: TripFacts, asked: string): Wish {
 }
 
 export const fitsWish = (
-  outing: Pick<Sight, 'indoors' | 'parts'> & Partial<Pick<Sight, 'wholeDay' | 'farOut'>>,
+  outing: Pick<Sight, 'indoors' | 'parts'> & Partial<Pick<Sight, 'wholeDay'>>,
   { setting }: Wish,
 ): boolean =>
   ({
     indoors: outing.indoors && outing.parts.some(part => part !== 'evening'),
     outdoors: !outing.indoors,
     evening: outing.parts.includes('evening'),
-    wholeDay: Boolean(outing.wholeDay && outing.farOut),
+    wholeDay: outing.wholeDay ?? false,
     any: true,
   })[setting];

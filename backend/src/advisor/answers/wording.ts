@@ -1,10 +1,13 @@
 import { ageInWords, countOf, dateFormats, listInWords, type Party } from '@countdown/core';
 
-export const MONTH_NAMES = (
-  'January February March April May June ' + 'July August September October November December'
-).split(' ');
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
 export const monthName = (month: number): string => MONTH_NAMES[month - 1]!;
+
+export const monthsInWords = (months: number[]): string => listInWords(months.map(monthName));
 
 export const formats = dateFormats('en-GB');
 

@@ -2,6 +2,7 @@ import { DAY_PARTS, slotTextSchema } from '@countdown/core';
 import * as z from 'zod';
 import { suitableSights } from '../../guide/destinations';
 import { mentionedSights } from '../plans/mentions';
+import { monthOf } from '../plans/season';
 import type { DayIdeas, PlanRequest } from '../trip-brief';
 import type { TripFacts } from '../trip-facts';
 import { factSheet, refusePricesAndLinks } from './fact-sheet';
@@ -42,9 +43,7 @@ function checkPlan(trip: TripFacts, request: PlanRequest, days: DayIdeas[]): voi
       throw new Error('it left a slot empty');
     }
     slots.forEach(({ title, notes }) => refusePricesAndLinks(`${title} ${notes}`));
-    const suitable = destination
-      ? suitableSights(destination, youngest, Number(day.date.slice(5, 7)))
-      : [];
+    const suitable = destination ? suitableSights(destination, youngest, monthOf(day.date)) : [];
     for (const name of sightsIn(trip, slots)) {
       if (planned.has(name) || !suitable.some(sight => sight.name === name)) {
         throw new Error(`it planned ${name} twice, or for the wrong age or season`);

@@ -7,7 +7,7 @@ export const EVERYDAY_WORDS: ReadonlySet<string> = new Set(
     a an the this that these those it its there here is are am be been being was were do does did
     doing done have has had having will would can could should shall may might must need needed
     needing want wanted going gonna go get got getting i me my we us our ourselves you your they
-    them their he she him her his everyone everybody anyone anybody someone people one ones
+    them their he she him her his everyone everybody anyone anybody someone people one
     what which when where who how if whether and or but so also too then than as because of in
     on at to for with from by about over out up around during while whilst into along not no yes
     any some all both each other else more most much many lot lots bit little very really quite
@@ -27,6 +27,13 @@ export const EVERYDAY_WORDS: ReadonlySet<string> = new Set(
     adult parent mum mom dad grandma grandpa granny nan nana grandad grandparent husband wife
     partner group two three four five six seven eight nine ten eleven twelve thirteen fourteen
     fifteen sixteen seventeen friendly suitable excited
+    able anyway already apparently basically honestly exactly currently especially mean means
+    realistically general overall rough basic simple handy useful helpful sensible
+    rather fairly super totally absolutely seriously kinda find found make makes say
+    plan planning planned hoping hope consider prepare prepared worry bother remember
+    head heading land coming come per full entire whole next upcoming stay stays nowadays
+    lad sister brother twin twins niece nephew cousin friend folks guys mine ours
+    active energetic tiny big cheers sorry curious wise
     ${MONTH_NAMES.join(' ').toLowerCase()}
   `),
 );

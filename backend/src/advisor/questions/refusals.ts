@@ -20,7 +20,7 @@ export const REFUSALS = [
     subject: 'details of flights, tickets or bookings',
     ...phrases(`flight, airline, plane, terminal, baggage, hand luggage, carry on, luggage allowance,
       check (in|out) time, check in, checkout, ticket, reservation, reserve, booking, refund, cancel,
-      book(?! (a hotel|somewhere|accommodation))`),
+      (?<!hotel (should|do) (we|i) )book(?! (a hotel|somewhere|accommodation))`),
   },
   {
     subject: 'details of particular hotels, restaurants or shops',

@@ -11,10 +11,11 @@ import { TOPICS } from './topics';
 export type Ask =
   | { kind: 'topic'; topic: Topic; asked: string }
   | { kind: 'refused'; subject: string }
-  | { kind: 'unknown' };
+  | { kind: 'unknown'; official?: boolean };
 
 const POINTS_AT_A_PLACE = /^(in|at|near|from|around)$/;
-const NICE_THE_CITY = /\b(in|at|near|to|around) nice\b(?! (weather|area|place))/;
+const IS_A_STATEMENT = /\b(we|i|my|our|it|is|are|have|if|when|with|for)\b/;
+const NICE_THE_CITY = /(^is|\b(in|at|near|to|around|visit)) nice\b(?! (weather|area|place))/;
 /** An aside with one of these asks for something more particular than a general answer. */
 const PARTICULAR_NEED =
   phrases(`love, loves, likes, obsessed, into, mad, keen, fan, interested, hate, hates, wants,
@@ -33,7 +34,9 @@ function foreignWords(text: string, topic: Topic): { count: number; anotherPlace
     count: foreign.length,
     anotherPlace: foreign.some(
       ({ word, after }) =>
-        word === 'thesight' || !isEnglishWord(word) || POINTS_AT_A_PLACE.test(after),
+        word === 'thesight' ||
+        (!isEnglishWord(word) && (!topic.official || /^(for|to|is)$/.test(after))) ||
+        POINTS_AT_A_PLACE.test(after),
     ),
   };
 }
@@ -74,11 +77,20 @@ function asksIn({ text, aside }: Clause): Ask[] {
     return settled;
   }
   const alone = topicAsk(text);
+  const unknown: Ask = {
+    kind: 'unknown',
+    official: TOPICS.some(topic => topic.official && topic.cues.test(text)),
+  };
+  // "weather and what to pack": a bare topic beside a question is a question too.
+  const beside = aside && !IS_A_STATEMENT.test(aside) ? topicAsk(aside) : null;
+  if (beside && alone) {
+    return [beside, alone];
+  }
   if (!aside || (alone?.kind === 'topic' && alone.topic.leeway > 0)) {
-    return [alone ?? { kind: 'unknown' }];
+    return [alone ?? unknown];
   }
   const together = topicAsk(`${aside} ${text}`);
-  return [together ?? (PARTICULAR_NEED.test(aside) ? null : alone) ?? { kind: 'unknown' }];
+  return [together ?? (PARTICULAR_NEED.test(aside) ? null : alone) ?? unknown];
 }
 
 /** Small talk such as "any ideas?" or "thanks!" beside a real question asks nothing more. */
