@@ -14,7 +14,6 @@ const anchorSchema = z.strictObject({
   rainDays: monthly(0, 31),
   seaC: monthly(-2, 35).optional(),
 });
-export type ClimateAnchor = z.infer<typeof anchorSchema>;
 
 export const climateFile = guideFile(
   'climate.json',
