@@ -41,7 +41,7 @@ onDeviceIn('America/Chicago', 'leaving later today is not past', async ({ page, 
     endDate: '2027-06-17',
     departTime: '21:00',
   });
-  await expect(shown(page, '3 days · leaving today')).toBeVisible();
+  await expect(shown(page, '3-day trip · leaving today')).toBeVisible();
   await expect(button(page, 'Enter it in home time')).toBeHidden();
   await saveTrip(page, account);
   await expectCountdown(page, [0, 1, 30], 'until you leave');

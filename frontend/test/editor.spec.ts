@@ -50,6 +50,8 @@ test('errors stand beside their fields, and go once mended', async ({ page, acco
     'Choose the day you head home.',
   ]);
 
+  await expect(shown(page, 'Choose a destination.')).toBeInViewport();
+
   const alert = page.getByRole('alert');
   await fillInEditor(page, {
     destination: 'Paris',

@@ -15,7 +15,7 @@ export interface Journey extends TripSchedule {
   place: string;
 }
 
-/** "8 days · 12 sleeps to go". It shows up a wrong month or year at a glance. */
+/** "8-day trip · 12 sleeps to go". It shows up a wrong month or year at a glance. */
 export function journeyInBrief(journey: Journey, nowMs: number): string {
   const trip = { ...journey, ...tripMoments(journey) };
   const sleeps = sleepsLeft(trip, nowMs);
@@ -24,7 +24,7 @@ export function journeyInBrief(journey: Journey, nowMs: number): string {
     during: 'already underway',
     after: 'already over',
   };
-  return `${countOf(tripLength(journey), 'day')} · ${when[phaseAt(trip, nowMs)]}`;
+  return `${tripLength(journey)}-day trip · ${when[phaseAt(trip, nowMs)]}`;
 }
 
 const departureOf = (journey: Journey): number =>

@@ -15,8 +15,9 @@ export interface TripDraft extends TripSchedule {
   latitude: number | null;
   longitude: number | null;
   homeTimeZone: string | null;
-  /** The destination's own zone. A `timeZone` that differs from it was chosen by hand. */
+  /** The destination's own zone, where that is known. */
   placeZone: string;
+  zoneByHand: boolean;
 }
 
 export interface Destination {
@@ -40,6 +41,7 @@ export const blankDraft = (deviceZone: string): TripDraft => ({
   timeZone: '',
   homeTimeZone: deviceZone,
   placeZone: '',
+  zoneByHand: false,
 });
 
 const STORED_FIELDS = [
@@ -58,10 +60,11 @@ const STORED_FIELDS = [
 type StoredFields = Pick<Trip, (typeof STORED_FIELDS)[number]>;
 
 /** A saved trip does not say who chose its zone, but one from another country was chosen by hand. */
-export const draftOf = (trip: StoredFields): TripDraft => ({
-  ...(Object.fromEntries(STORED_FIELDS.map(field => [field, trip[field]])) as StoredFields),
-  placeZone: countryUsesZone(trip.countryCode, trip.timeZone) ? trip.timeZone : '',
-});
+export function draftOf(trip: StoredFields): TripDraft {
+  const stored = Object.fromEntries(STORED_FIELDS.map(field => [field, trip[field]]));
+  const zoneByHand = !countryUsesZone(trip.countryCode, trip.timeZone);
+  return { ...(stored as StoredFields), placeZone: zoneByHand ? '' : trip.timeZone, zoneByHand };
+}
 
 const nameAfter = (city: string): string =>
   [...splitGraphemes(city)].slice(0, LIMITS.tripName).join('').trim();
@@ -80,7 +83,7 @@ export function withDestination(draft: TripDraft, place: Destination): TripDraft
     countryCode: place.countryCode,
     latitude: place.latitude ?? null,
     longitude: place.longitude ?? null,
-    timeZone: draft.timeZone === draft.placeZone ? place.timeZone : draft.timeZone,
+    timeZone: draft.zoneByHand ? draft.timeZone : place.timeZone,
     placeZone: place.timeZone,
   };
 }

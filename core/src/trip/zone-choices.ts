@@ -54,6 +54,18 @@ export function describeZone(zone: string): ZoneChoice {
   return { zone, city: offsetInWords(offsetAt(0, zone)), clock: '', country: '' };
 }
 
+const UTC_NAMES = [
+  'UTC',
+  'UCT',
+  'GMT',
+  'GMT0',
+  'GMT+0',
+  'GMT-0',
+  'Greenwich',
+  'Universal',
+  'Zulu',
+].flatMap(name => [name, `Etc/${name}`]);
+
 function listZones(): Findable<ZoneChoice>[] {
   const current = new Set(timeZonesNames);
   const inhabited = rawTimeZones.flatMap(clock => {
@@ -78,9 +90,7 @@ function listZones(): Findable<ZoneChoice>[] {
   );
   return [
     ...inhabited.sort((a, b) => (a.words < b.words ? -1 : 1)),
-    ...fixed.map(zone =>
-      findable(describeZone(zone), zone === 'UTC' ? [zone, 'GMT', 'Etc/UTC'] : [zone]),
-    ),
+    ...fixed.map(zone => findable(describeZone(zone), zone === 'UTC' ? UTC_NAMES : [zone])),
   ];
 }
 

@@ -15,8 +15,7 @@ import Sheet from '../components/Sheet';
 import { useConfirm } from '../components/useConfirm';
 import DateField from '../device/dateField';
 import SaveNotice, { showSaveFailure } from '../editor/SaveNotice';
-import { confirmDiscard } from '../editor/useLeaveGuard';
-import { useUnloadWarning } from '../editor/useUnloadWarning';
+import { confirmDiscard, useLeaveGuard } from '../editor/useLeaveGuard';
 import { useClock } from '../stores/clock';
 
 interface CompanionSheetProps {
@@ -40,7 +39,7 @@ export default function CompanionSheet({
   });
   const { field: birthDate } = useController({ control: form.control, name: 'birthDate' });
   const { errors, isDirty, isSubmitting } = form.formState;
-  useUnloadWarning(isDirty);
+  useLeaveGuard(isDirty, confirm);
 
   const fail = (error: unknown): void => showSaveFailure(form, error);
 

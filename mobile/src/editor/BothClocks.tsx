@@ -36,15 +36,15 @@ export default function BothClocks({ tripForm, people }: BothClocksProps): React
   }
 
   const { startDate, departTime } = journey;
-  const stillAt = (other: Pick<Entry, 'startDate' | 'departTime'>): boolean =>
-    other.startDate === startDate && other.departTime === departTime;
   const zones = `${journey.homeTimeZone} ${journey.timeZone}`;
-  const entry = lastEntry && stillAt(lastEntry) ? lastEntry : null;
+  const entry =
+    lastEntry?.startDate === startDate && lastEntry.departTime === departTime ? lastEntry : null;
   const outdated = entry && entry.zones !== zones;
-  // Someone who has just typed a date and time, and then asks for home time, meant them as that.
+  // Someone who has just typed a time, and then asks for home time, meant it as that.
+  const settledTime = lastEntry?.departTime ?? (opened.startDate && opened.departTime);
   const suggestion =
     entry?.home ??
-    (stillAt(opened) ? departureAtHome(journey) : { date: startDate, time: departTime });
+    (departTime === settledTime ? departureAtHome(journey) : { date: startDate, time: departTime });
 
   const enter = (label: string): ReactNode => (
     <Button

@@ -1,10 +1,4 @@
-import {
-  describeZone,
-  draftName,
-  offsetsInWords,
-  type TripDraft,
-  zonesOfCountry,
-} from '@countdown/core';
+import { describeZone, draftName, offsetsInWords, zonesOfCountry } from '@countdown/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -16,7 +10,7 @@ import type { TripForm } from './useTripForm';
 import ZoneSheet from './ZoneSheet';
 
 const ZONE_LABELS = { timeZone: 'Time zone', homeTimeZone: 'Home time zone' };
-type ZoneName = keyof typeof ZONE_LABELS & keyof TripDraft;
+type ZoneName = keyof typeof ZONE_LABELS;
 
 /** What already has a good default: the name and the two zones. */
 export default function DetailsSection({ tripForm }: { tripForm: TripForm }): ReactNode {
@@ -34,12 +28,11 @@ export default function DetailsSection({ tripForm }: { tripForm: TripForm }): Re
 
   const zoneField = (field: ZoneName) => {
     const zone = draft[field];
+    const { clock, city } = zone ? describeZone(zone) : {};
     return {
       label: ZONE_LABELS[field],
-      value: zone ?? '',
-      detail: zone
-        ? [describeZone(zone).clock, offsetsInWords(zone, dates)].filter(Boolean).join(' · ')
-        : undefined,
+      value: clock || city || '',
+      detail: zone ? `${zone} · ${offsetsInWords(zone, dates)}` : undefined,
       // With no destination yet, that is the one error worth showing.
       error: destinationCity ? errors[field]?.message : undefined,
       onPress: () => setPicking(field),
@@ -55,7 +48,7 @@ export default function DetailsSection({ tripForm }: { tripForm: TripForm }): Re
         control={form.control}
         name="name"
         label="Trip name"
-        placeholder={draftName(draft) || 'Named after the destination'}
+        placeholder={draftName(draft) || 'Optional'}
         enterKeyHint="done"
         error={draftName(draft) ? errors.name?.message : undefined}
       />
@@ -66,7 +59,7 @@ export default function DetailsSection({ tripForm }: { tripForm: TripForm }): Re
             kind="outline"
             small
             label="Use the destination's zone"
-            onPress={() => change({ timeZone: placeZone })}
+            onPress={() => change({ timeZone: placeZone, zoneByHand: false })}
           />
         </Notice>
       )}
@@ -84,7 +77,11 @@ export default function DetailsSection({ tripForm }: { tripForm: TripForm }): Re
           onClose={() => setPicking(null)}
           onChoose={zone => {
             setPicking(null);
-            change({ [picking]: zone });
+            change(
+              picking === 'timeZone'
+                ? { timeZone: zone, zoneByHand: true }
+                : { homeTimeZone: zone },
+            );
           }}
         />
       )}

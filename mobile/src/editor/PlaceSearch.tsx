@@ -36,8 +36,8 @@ export default function PlaceSearch({
   const minuteMs = useNow(nowMs => nowMs - (nowMs % MINUTE_MS));
 
   // The search key takes the best match for all that was typed, so it waits for that answer.
-  const [submitted, setSubmitted] = useState<string | null>(null);
-  const best = submitted === typed && !searching ? places[0] : undefined;
+  const [submitted, setSubmitted] = useState(false);
+  const best = submitted && !searching ? places[0] : undefined;
   useEffect(() => {
     if (best) {
       onChoose(best);
@@ -63,9 +63,12 @@ export default function PlaceSearch({
       label="Search for a destination"
       placeholder="Where to?"
       query={query}
-      onQuery={onQuery}
+      onQuery={text => {
+        setSubmitted(false);
+        onQuery(text);
+      }}
       error={fault?.issues[0]?.message}
-      onSubmit={() => setSubmitted(typed)}
+      onSubmit={() => setSubmitted(true)}
       items={places}
       keyOf={place => `${place.name} ${place.latitude} ${place.longitude}`}
       row={place => (

@@ -45,7 +45,13 @@ export function useTripActions({
   const deleteTrip = useDeleteTrip();
   const leave = useLeaveGuard(form.formState.isDirty || travellers.changed, confirm);
 
-  const fail = (error: unknown): void => showSaveFailure(form, error);
+  const fail = (error: unknown): void => {
+    showSaveFailure(form, error);
+    if (error instanceof ApiError && error.fields.companionIds) {
+      // Another device has changed or deleted someone who is ticked here.
+      void travellers.query.refetch();
+    }
+  };
 
   /** False if the person would rather keep the days that the new dates drop. */
   async function sendChange(change: TripChange): Promise<boolean> {

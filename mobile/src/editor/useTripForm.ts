@@ -46,7 +46,13 @@ export function useTripForm(trip: Trip | undefined): TripForm {
   const deviceZone = useClock(clock => clock.deviceZone);
   const today = useClock(clock => dateAt(clock.nowMs, clock.deviceZone));
   const [opened] = useState(() => (trip ? draftOf(trip) : blankDraft(deviceZone)));
-  const form = useForm({ resolver, defaultValues: opened, mode: 'onChange' });
+  // Only the name can take focus, and that would scroll away from the errors above it.
+  const form = useForm({
+    resolver,
+    defaultValues: opened,
+    mode: 'onChange',
+    shouldFocusError: false,
+  });
   const draft = useWatch({ control: form.control }) as TripDraft;
   const { errors, isSubmitted } = form.formState;
 
