@@ -2,13 +2,9 @@ import axe from 'axe-core';
 import { choice, field, fillInEditor, openNewTrip, picker, saveTrip } from './support/editor';
 import { button, doubleTextSize, expect, test } from './support/fixtures';
 
-test.use({ timezoneId: 'Australia/Sydney', reducedMotion: 'reduce' });
+test.use({ timezoneId: 'Australia/Sydney' });
 
 async function expectSound(page, name) {
-  if (process.env.SHOTS) {
-    await page.waitForTimeout(300);
-    await page.screenshot({ path: `/tmp/ed-shots/${page.viewportSize().width}-${name}.png` });
-  }
   await page.evaluate(axe.source);
   const faults = await page.evaluate(async () => ({
     axe: (
@@ -30,6 +26,7 @@ for (const width of [390, 320]) {
     page,
     account,
   }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
     await page.setViewportSize({ width, height: 844 });
     await page.clock.setFixedTime('2031-05-01T12:00:00Z');
     await account.addCompanion('Sam');
@@ -39,20 +36,20 @@ for (const width of [390, 320]) {
     if (large) {
       await doubleTextSize(page);
     }
-    await expectSound(page, 'a-empty');
+    await expectSound(page, 'empty');
     await button(page, 'Save').click();
-    await expectSound(page, 'b-errors');
+    await expectSound(page, 'errors');
 
     await picker(page, 'Destination').click();
     await field(page, 'Search for a destination').fill('san');
     await expect(choice(page, 'San')).toBeVisible();
-    await expectSound(page, 'c-search');
+    await expectSound(page, 'search');
     await field(page, 'Search for a destination').fill('Zzyzxq ranch');
     await choice(page, 'Use “Zzyzxq').click();
-    await expectSound(page, 'd-countries');
+    await expectSound(page, 'countries');
     await field(page, 'Search countries').fill('usa');
     await choice(page, 'United States').click();
-    await expectSound(page, 'e-country-zones');
+    await expectSound(page, 'country-zones');
     await button(page, 'Close').click();
 
     await fillInEditor(page, {
@@ -60,29 +57,35 @@ for (const width of [390, 320]) {
       startDate: '2031-06-10',
       endDate: '2031-06-20',
     });
-    await expectSound(page, 'f-filled');
+    await expectSound(page, 'filled');
     await button(page, 'Enter it in home time').click();
-    await expectSound(page, 'g-home-time');
+    await expectSound(page, 'home-time');
     await button(page, 'Use this time').click();
-    await expectSound(page, 'h-date-question');
+    await expectSound(page, 'date-question');
     await button(page, 'Change the date').click();
     await button(page, 'Add person').scrollIntoViewIfNeeded();
-    await expectSound(page, 'i-travellers');
+    await expectSound(page, 'travellers');
     await picker(page, 'Time zone').click();
-    await expectSound(page, 'j-zones');
+    await expectSound(page, 'zones');
     await button(page, 'Close').click();
     await picker(page, 'Home time zone').scrollIntoViewIfNeeded();
-    await expectSound(page, 'k-details');
+    await expectSound(page, 'details');
 
     await saveTrip(page, account);
     await page
       .getByText('Check the seat home')
       .evaluate(note => note.scrollIntoView({ block: 'center' }));
-    await expectSound(page, 'l-trip-home');
+    await expectSound(page, 'trip-home');
+    await button(page, 'Edit trip').click();
+    await button(page, 'Delete trip').click();
+    await expectSound(page, 'delete-question');
+    await button(page, 'Cancel').click();
+    await expectSound(page, 'edit');
+    await button(page, 'Back').click();
     await button(page, 'Back').click();
     await button(page, 'Companions').click();
-    await expectSound(page, 'm-companions');
+    await expectSound(page, 'companions');
     await page.getByRole('button', { name: /^Leo/ }).click();
-    await expectSound(page, 'n-person');
+    await expectSound(page, 'person');
   });
 }

@@ -56,8 +56,13 @@ test('a leap-day birthday falls on 1 March; a false one is refused', async ({ pa
   await openNewTrip(page);
   await button(page, 'Add person').click();
   await field(page, 'Name').fill('Leap');
-  // Whether the browser puts the day or the month first, these keys make no date that exists.
-  await field(page, 'Birth date').pressSequentially('02292021');
+  // The machine's language decides whether the day or the month is typed first.
+  const birthDate = field(page, 'Birth date');
+  await birthDate.pressSequentially('01022021');
+  const monthFirst = (await birthDate.inputValue()) === '2021-01-02';
+  await birthDate.fill('');
+  await field(page, 'Name').focus();
+  await birthDate.pressSequentially(monthFirst ? '02292021' : '29022021');
   await button(page, 'Save person').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a whole date that exists.');
   expect(await account.call('GET', '/companions')).toEqual([]);

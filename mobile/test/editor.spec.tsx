@@ -1,11 +1,16 @@
 import { instantOf, wallClockAt } from '@countdown/core';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { formats } from '../src/lib/formats';
 import { navigationRef } from '../src/navigation/routes';
 import { useClock } from '../src/stores/clock';
 import { launch, signedInAccount } from './support/launch';
 
-const press = async name => fireEventAsync.press(await screen.findByLabelText(name));
+/** Does not wait for the handler, which may itself be waiting for the answer to a question. */
+async function press(name) {
+  const control = await screen.findByLabelText(name);
+  await act(async () => void fireEvent.press(control));
+}
+
 const nativePicker = () => screen.UNSAFE_queryAllByType('RNDateTimePicker')[0];
 const route = () => navigationRef.getCurrentRoute().name;
 
