@@ -22,6 +22,7 @@ const APOSTROPHES = /['`‘’ʻʼʾʿ]/g;
 const KIND_WORDS = new Set(
   `island islands isle isles isla islas ile iles ilha isola insel ko koh pulau archipelago atoll
   national nationalpark park parc parque nacional np reserve theme resort resorts ski beach beaches
+  playa praia plage
   coast peninsula lake lakes lac lago loch mount mt mountain mountains valley gorge falls castle
   city town village area region province provincia state county co district prefecture governorate
   department municipality of d de di del du and`.split(/\s+/),
