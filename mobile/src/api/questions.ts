@@ -51,6 +51,10 @@ export async function askQuestion(tripId: string, text: string, key: string): Pr
         ? thread.map(held => (held.id === asked.id ? asked : held))
         : [...thread, asked],
     );
+  } catch (error) {
+    // A call that got no answer may still have gone through.
+    void queryClient.invalidateQueries({ queryKey: threadKey(tripId) });
+    throw error;
   } finally {
     void refreshTrips();
   }

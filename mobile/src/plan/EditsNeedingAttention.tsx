@@ -45,4 +45,4 @@ export default function EditsNeedingAttention(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.m } });
+const styles = StyleSheet.create({ notices: { gap: space.m, paddingTop: space.m } });

@@ -30,7 +30,7 @@ export default function SlotClash({ slot, edit }: SlotClashProps): ReactNode {
       <AppText variant="label" quiet>
         {name}
       </AppText>
-      <SlotWords text={text} whenEmpty="Left empty" />
+      <SlotWords text={text} whenEmpty="Left empty" selectable />
       <Button
         small
         kind="outline"

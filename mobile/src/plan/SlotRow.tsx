@@ -59,15 +59,25 @@ export function PartLabel({ part, status }: { part: DayPart; status?: string }):
   );
 }
 
-export function SlotWords({ text, whenEmpty }: { text: SlotText; whenEmpty: string }): ReactNode {
+interface SlotWordsProps {
+  text: SlotText;
+  whenEmpty: string;
+  selectable?: boolean;
+}
+
+export function SlotWords({ text, whenEmpty, selectable }: SlotWordsProps): ReactNode {
   if (!hasText(text)) {
     return <AppText quiet>{whenEmpty}</AppText>;
   }
   return (
     <>
-      {!!text.title && <AppText variant="strong">{text.title}</AppText>}
+      {!!text.title && (
+        <AppText variant="strong" selectable={selectable}>
+          {text.title}
+        </AppText>
+      )}
       {!!text.notes && (
-        <AppText variant="small" quiet={!!text.title}>
+        <AppText variant="small" quiet={!!text.title} selectable={selectable}>
           {text.notes}
         </AppText>
       )}

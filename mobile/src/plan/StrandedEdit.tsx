@@ -7,7 +7,6 @@ import Notice from '../components/Notice';
 import { useConfirm } from '../components/useConfirm';
 import { formats } from '../lib/formats';
 import { space } from '../lib/theme';
-import ButtonPair from './ButtonPair';
 import { dropEdit, type QueuedEdit } from './editQueue';
 import { SlotWords } from './SlotRow';
 
@@ -35,16 +34,16 @@ export default function StrandedEdit({ edit, reason }: StrandedEditProps): React
   };
 
   return (
-    <Notice tone="warning" message={`Your edit wasn't saved. ${reason}`}>
+    <Notice
+      tone="warning"
+      message={`Your edit wasn't saved. ${reason} Copy the text if you want to keep it.`}>
       <View style={styles.words}>
         <AppText variant="label" quiet>
           {formats.day(place.date)} · {DAY_PART_NAMES[place.part]}
         </AppText>
-        <SlotWords text={text} whenEmpty="Left empty" />
+        <SlotWords text={text} whenEmpty="Left empty" selectable />
       </View>
-      <ButtonPair>
-        <Button small kind="danger" label="Discard" onPress={discard} />
-      </ButtonPair>
+      <Button small kind="danger" label="Discard" onPress={discard} />
       {dialog}
     </Notice>
   );

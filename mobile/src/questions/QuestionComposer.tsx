@@ -40,7 +40,7 @@ export default function QuestionComposer({
           <TextField
             label="Your question"
             labelHidden
-            placeholder="Ask a question"
+            placeholder="Ask here…"
             enterKeyHint="send"
             value={draft}
             error={fault}
@@ -53,7 +53,7 @@ export default function QuestionComposer({
           aria-busy={waiting}
           disabled={blocked}
           onPress={onSend}
-          style={styles.send}>
+          style={[styles.send, !!fault && styles.besideField]}>
           {waiting ? (
             <ActivityIndicator color={colors.page} aria-hidden />
           ) : (
@@ -66,11 +66,12 @@ export default function QuestionComposer({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
+  line: { flexDirection: 'row', gap: space.s },
   field: { flex: 1 },
+  besideField: { alignSelf: 'flex-start' },
   send: {
     width: size.control,
-    height: size.control,
+    minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

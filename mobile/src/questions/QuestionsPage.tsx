@@ -68,7 +68,7 @@ export default function QuestionsPage({
       }>
       {!questions && awaiting}
       {questions && exchanges.length === 0 && (
-        <SampleQuestions trip={trip} disabled={paused} onAsk={asking.send} />
+        <SampleQuestions trip={trip} disabled={paused} onAsk={asking.send} onPlaced={showLatest} />
       )}
       <QuestionThread
         exchanges={exchanges}

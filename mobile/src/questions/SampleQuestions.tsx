@@ -12,15 +12,18 @@ interface SampleQuestionsProps {
   trip: SharedTrip;
   disabled: boolean;
   onAsk: (text: string) => void;
+  /** Where they begin in the scrolling page. */
+  onPlaced: (y: number) => void;
 }
 
 export default function SampleQuestions({
   trip,
   disabled,
   onAsk,
+  onPlaced,
 }: SampleQuestionsProps): ReactNode {
   return (
-    <View style={styles.samples}>
+    <View onLayout={event => onPlaced(event.nativeEvent.layout.y)} style={styles.samples}>
       <AppText variant="heading" role="heading" aria-level={2}>
         Ask about {trip.destinationCity}
       </AppText>
