@@ -3,13 +3,11 @@ import { Logger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { AppModule } from './app.module';
+import { HttpAdapter } from './http/http-adapter';
 import { ServerAddress } from './http/server-address';
 import { setUpHttp } from './http/set-up-http';
 import { exitWith, OperatorError } from './operator-error';
 import { Settings } from './settings/settings';
-
-/** Longer than a proxy's usual minute, so that it never reuses a connection just as it closes. */
-const KEEP_ALIVE_MS = 65_000;
 
 /** Takes no new connections, lets requests in progress finish, then closes the database. */
 async function stop(app: NestExpressApplication): Promise<void> {
@@ -27,13 +25,12 @@ async function stop(app: NestExpressApplication): Promise<void> {
 export async function startServer(
   prepare?: (app: NestExpressApplication) => Promise<void>,
 ): Promise<void> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule, {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule, new HttpAdapter(), {
     bodyParser: false,
     abortOnError: false,
     logger: false,
   });
   setUpHttp(app);
-  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   await app.init();
   await prepare?.(app);
 

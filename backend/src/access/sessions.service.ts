@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, isPremium } from '@countdown/core';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import { LRUCache } from 'lru-cache';
 import { Clock } from '../clock/clock';
 import { Connection } from '../database/connection';
 import { Database } from '../database/database';
@@ -44,6 +45,12 @@ interface LinkRow {
 
 @Injectable()
 export class SessionsService {
+  /** Saves checking a signature again. Whether the session still stands is read every time. */
+  private readonly sessionIds = new LRUCache<string, string>({
+    max: 10_000,
+    memoMethod: token => this.sessionIdIn(token),
+  });
+
   constructor(
     private readonly db: Database,
     private readonly connection: Connection,
@@ -65,7 +72,7 @@ export class SessionsService {
 
   /** The caller's `trip` is null unless `tripId` is one of their own. */
   async callerWith(token: string, tripId: string | null): Promise<Caller> {
-    const sessionId = this.sessionIdIn(token);
+    const sessionId = this.sessionIds.memo(token);
     const { rows } = await this.connection.pool.query<CallerRow>({
       ...CALLER_QUERY,
       values: [sessionId, tripId],

@@ -4,9 +4,10 @@ import type { Settings } from '../settings/settings';
 
 /** A request is logged by its route's pattern: its address and headers can hold tokens. */
 export const loggingOptions = ({ LOG_LEVEL }: Settings): Params => ({
+  // Following a request slows it, so that is done only when requests are logged.
+  forRoutes: LOG_LEVEL === 'info' ? undefined : [],
   pinoHttp: {
     level: LOG_LEVEL,
-    autoLogging: LOG_LEVEL === 'info',
     wrapSerializers: false,
     serializers: {
       req: ({ method }: Request) => ({ method }),

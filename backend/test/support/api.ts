@@ -3,6 +3,7 @@ import { Test, type TestingModuleBuilder } from '@nestjs/testing';
 import { AppModule } from '../../src/app.module';
 import { Clock } from '../../src/clock/clock';
 import { Database } from '../../src/database/database';
+import { HttpAdapter } from '../../src/http/http-adapter';
 import { ServerAddress } from '../../src/http/server-address';
 import { setUpHttp } from '../../src/http/set-up-http';
 import { ENVIRONMENT } from '../../src/settings/settings-from';
@@ -50,9 +51,12 @@ export async function startApi({ settings, override }: ApiOptions = {}) {
     .overrideProvider(Clock)
     .useValue(clock);
   override?.(builder);
-  const app = (await builder.compile()).createNestApplication<NestExpressApplication>({
-    bodyParser: false,
-  });
+  const app = (await builder.compile()).createNestApplication<NestExpressApplication>(
+    new HttpAdapter(),
+    {
+      bodyParser: false,
+    },
+  );
   setUpHttp(app);
   await app.listen(0, '127.0.0.1');
   const url = app.get(ServerAddress).local;
