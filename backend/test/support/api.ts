@@ -14,7 +14,7 @@ import { testDatabase } from './database';
 export const START_OF_TESTS = '2027-01-10T12:00:00Z';
 
 /** Stands still until a test moves it. */
-export class TestClock extends Clock {
+class TestClock extends Clock {
   private ms = Date.parse(START_OF_TESTS);
 
   override now() {
