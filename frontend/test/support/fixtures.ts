@@ -44,3 +44,9 @@ export async function expectCountdown(page, [days, hours, minutes], label) {
 
 /** Doubles the reader's text size, as the browser's own setting does. */
 export const doubleTextSize = page => page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+export async function signIn(page, { email, password }, action = 'Sign in') {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await button(page, action).click();
+}
