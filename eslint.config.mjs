@@ -11,7 +11,16 @@ const forbid = (files, group, message) => ({
 });
 
 export default tseslint.config(
-  { ignores: ['**/dist/', '**/generated/', '**/.cache/', '.data*/', '**/test-results/'] },
+  {
+    ignores: [
+      '**/dist/',
+      'mobile/build/',
+      '**/generated/',
+      '**/.cache/',
+      '.data*/',
+      '**/test-results/',
+    ],
+  },
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -8,7 +8,7 @@ const installable = (): ReturnType<typeof VitePWA> =>
   VitePWA({
     registerType: 'autoUpdate',
     injectRegister: 'script-defer',
-    workbox: { globPatterns: ['**/*.{js,css,html,svg}'] },
+    workbox: { clientsClaim: true, skipWaiting: true, globPatterns: ['**/*.{js,css,html,svg}'] },
     manifest: {
       name: 'Vacation Countdown',
       short_name: 'Countdown',

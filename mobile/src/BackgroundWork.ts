@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { watchConnection } from './api/connectionWatch';
 import { restoreSession } from './api/sessionLifecycle';
 import { useEditReplay } from './plan/useEditReplay';
+import { useOfflineCopies } from './plan/useOfflineCopies';
 import { usePurchaseRecovery } from './purchases/usePurchaseRecovery';
 import { useReminderSync } from './reminders/useReminderSync';
 import { runClock } from './stores/clock';
@@ -14,6 +15,7 @@ export default function BackgroundWork(): null {
   useEffect(() => void restoreSession(), []);
   useWidgetSync();
   useEditReplay();
+  useOfflineCopies();
   useReminderSync();
   usePurchaseRecovery();
   return null;

@@ -85,5 +85,10 @@ export function unfinishedByNearness<T extends TripMoments>(
   const waiting = (trip: T): number => Number(nowMs < trip.departureMs);
   return trips
     .filter(trip => nowMs < trip.returnMs)
-    .sort((a, b) => waiting(a) - waiting(b) || targetAt(a, nowMs) - targetAt(b, nowMs));
+    .sort(
+      (a, b) =>
+        waiting(a) - waiting(b) ||
+        targetAt(a, nowMs) - targetAt(b, nowMs) ||
+        a.departureMs - b.departureMs,
+    );
 }

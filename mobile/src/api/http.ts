@@ -3,8 +3,6 @@ import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 import { serverAddress } from '../device/serverAddress';
 import { useConnection } from '../stores/connection';
 
-const GATEWAY_STATUSES = [502, 503, 504];
-
 export class ApiError extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;
@@ -42,7 +40,7 @@ function toApiError(error: unknown): ApiError {
     return new ApiError(0, { code: 'timeout', message: 'The server took too long to answer.' });
   }
   // An answer without our error shape came from a proxy or a hotel's Wi-Fi, not from the API.
-  return typeof response?.data?.code === 'string' && !GATEWAY_STATUSES.includes(response.status)
+  return typeof response?.data?.code === 'string' && response.data.code !== 'unavailable'
     ? new ApiError(response.status, response.data)
     : offline();
 }

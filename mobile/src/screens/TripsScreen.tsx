@@ -15,6 +15,7 @@ import Tappable from '../components/Tappable';
 import TopBar from '../components/TopBar';
 import TripCard from '../components/TripCard';
 import { colors, column, radius, space } from '../lib/theme';
+import EditsNeedingAttention from '../plan/EditsNeedingAttention';
 import { useNow } from '../stores/clock';
 
 const FAB_SIZE = 60;
@@ -78,6 +79,7 @@ export default function TripsScreen(): ReactNode {
             {coming.length === 0 && past.length > 0 && (
               <AppText quiet>Nothing to count down to. Where next?</AppText>
             )}
+            <EditsNeedingAttention />
           </View>
         }
         ListEmptyComponent={
