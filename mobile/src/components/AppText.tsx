@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors, type } from '../lib/theme';
+import { colors, TITLE_MOST_SCALE, type } from '../lib/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof type;
@@ -19,6 +19,7 @@ export default function AppText({
 }: AppTextProps): ReactNode {
   return (
     <Text
+      maxFontSizeMultiplier={variant === 'title' ? TITLE_MOST_SCALE : undefined}
       {...props}
       style={[type[variant], { color }, centred && { textAlign: 'center' }, style]}
     />

@@ -27,17 +27,27 @@ export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 
 // Phones scale text by themselves; browsers apply the reader's text size only to rem.
-const scalable = (points: number): number =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+const scalable = (points: number, mostScale: number): number =>
+  Platform.OS === 'web'
+    ? (`min(${points / 16}rem, ${points * mostScale}px)` as unknown as number)
+    : points;
 
-const font = (points: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
-  fontSize: scalable(points),
-  lineHeight: scalable(line),
+const font = (
+  points: number,
+  line: number,
+  fontWeight: TextStyle['fontWeight'],
+  mostScale = 4,
+): TextStyle => ({
+  fontSize: scalable(points, mostScale),
+  lineHeight: scalable(line, mostScale),
   fontWeight,
 });
 
+/** Any larger, and a title breaks in the middle of a word on a small phone. */
+export const TITLE_MOST_SCALE = 1.5;
+
 export const type = {
-  title: font(30, 36, '700'),
+  title: font(30, 36, '700', TITLE_MOST_SCALE),
   lead: font(22, 28, '700'),
   heading: font(18, 24, '700'),
   strong: font(16, 22, '600'),
