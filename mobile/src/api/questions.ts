@@ -1,5 +1,6 @@
 import { type Question, SECOND_MS } from '@countdown/core';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { withQuestion } from '../questions/exchanges';
 import { callApi } from './client';
 import { queryClient, tripKey } from './queryClient';
 import { refreshTrips } from './trips';
@@ -46,11 +47,7 @@ export async function askQuestion(tripId: string, text: string, key: string): Pr
       headers: { 'Idempotency-Key': key },
       data: { text },
     });
-    await updateQuery<Question[]>(threadKey(tripId), (thread = []) =>
-      thread.some(({ id }) => id === asked.id)
-        ? thread.map(held => (held.id === asked.id ? asked : held))
-        : [...thread, asked],
-    );
+    await updateQuery<Question[]>(threadKey(tripId), (thread = []) => withQuestion(thread, asked));
   } catch (error) {
     // A call that got no answer may still have gone through.
     void queryClient.invalidateQueries({ queryKey: threadKey(tripId) });

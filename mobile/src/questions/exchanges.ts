@@ -33,3 +33,9 @@ export const sampleQuestions = (withChildren: boolean): string[] => [
   'What should we pack?',
   withChildren ? 'What can we do with the children?' : 'What can we do on a rainy day?',
 ];
+
+/** The thread with a reply in its place, or at the end when it is new. */
+export const withQuestion = (thread: readonly Question[], asked: Question): Question[] =>
+  thread.some(({ id }) => id === asked.id)
+    ? thread.map(held => (held.id === asked.id ? asked : held))
+    : [...thread, asked];
