@@ -13,6 +13,7 @@ import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import { showFailure } from '../lib/formErrors';
 import { colors, space } from '../lib/theme';
+import IdentityButtons from '../signIn/IdentityButtons';
 import { useSession } from '../stores/session';
 
 export default function SignInScreen(): ReactNode {
@@ -68,6 +69,7 @@ export default function SignInScreen(): ReactNode {
       />
       <Notice tone="error" message={errors.root?.message} />
       <Button label={joining ? 'Create account' : 'Sign in'} busy={isSubmitting} onPress={submit} />
+      <IdentityButtons />
       <Button
         kind="plain"
         small
