@@ -1,12 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-/** Undefined leaves Playwright to use its own build. */
-export const chromiumOnPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap(folder => ['chromium', 'chromium-browser'].map(name => path.join(folder, name)))
-  .find(existsSync);
+import { chromiumOnPath } from '../scripts/chromium.cjs';
 
 export default defineConfig({
   testDir: 'test',

@@ -16,4 +16,7 @@ jobs:
     timeout-minutes: 90
     steps:
       - uses: actions/checkout@v4
+      # A container may not mount, so Swift goes on the PATH instead of in a chroot.
+      - run: apt-get update && apt-get install -y swiftlang swiftlang-dev
+      - uses: mamba-org/setup-micromamba@v2
       - run: bash .ci/run

@@ -95,7 +95,7 @@ test.describe('with the service worker', () => {
 
   test('the app opens with no network and ticks', async ({ page, context, account }) => {
     await openCachedTrip(page, account);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
     await context.setOffline(true);
     const cold = await context.newPage();
     await cold.goto(page.url());
