@@ -1,0 +1,3 @@
+module.exports = {
+  generatePDF: jest.fn(async ({ fileName }) => ({ filePath: `/cache/${fileName}.pdf` })),
+};

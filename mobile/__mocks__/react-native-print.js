@@ -1,0 +1,1 @@
+module.exports = { print: jest.fn(async ({ jobName }) => jobName) };
