@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AdvisoriesController } from './advisories.controller';
 
-@Module({})
+@Module({ controllers: [AdvisoriesController] })
 export class AdvisoriesModule {}

@@ -1,5 +1,6 @@
 import { backup } from './backup';
 import type { Command } from './command';
+import { loadAdvisories } from './load-advisories';
 import { resetPassword } from './reset-password';
 import { restore } from './restore';
 
@@ -7,4 +8,5 @@ export const COMMANDS = new Map<string, Command>([
   ['reset-password', resetPassword],
   ['backup', backup],
   ['restore', restore],
+  ['load-advisories', loadAdvisories],
 ]);

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './advisory';
 export * from './companion';
 export * from './fields';
 export * from './place';

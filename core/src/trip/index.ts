@@ -1,4 +1,5 @@
 export * from './ages';
+export * from './booking';
 export { searchCountries, zonesOfCountry } from './country-choices';
 export * from './departure';
 export * from './draft';
