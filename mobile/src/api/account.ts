@@ -10,6 +10,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { discardEdits } from '../plan/editQueue';
 import { useSession } from '../stores/session';
 import { callApi } from './client';
+import { unregisterDevice } from './devices';
 import { send } from './http';
 import { ACCOUNT } from './queryClient';
 import { beginSession, endSession } from './sessionLifecycle';
@@ -34,9 +35,11 @@ export const changePassword = (data: PasswordChange): Promise<void> =>
 /** The device forgets the account whether or not the server can be told. */
 export async function signOut(): Promise<void> {
   const token = useSession.getState().session?.token;
-  await send({ method: 'DELETE', url: '/auth/session', token, timeout: SIGN_OUT_WAIT_MS }).catch(
-    () => undefined,
-  );
+  const told = unregisterDevice()
+    .catch(() => undefined)
+    .then(() => send({ method: 'DELETE', url: '/auth/session', token }))
+    .catch(() => undefined);
+  await Promise.race([told, new Promise<void>(resolve => setTimeout(resolve, SIGN_OUT_WAIT_MS))]);
   await endSession({ expired: false });
 }
 
