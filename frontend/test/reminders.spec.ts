@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 
 test.use({ timezoneId: 'America/New_York', locale: 'en-GB' });
 
-test('with notifications denied, switching a reminder on shows the settings banner', async ({
+test('check 11: with notifications denied, switching a reminder on shows the settings banner', async ({
   page,
   account,
 }) => {

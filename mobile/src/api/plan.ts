@@ -1,5 +1,5 @@
 import type { Generation, Plan, PlanSlot, SlotEdit } from '@countdown/core';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from './client';
 import { queryClient, tripKey } from './queryClient';
 import { refreshTrips } from './trips';
@@ -7,11 +7,12 @@ import { updateQuery } from './updateQuery';
 
 const planKey = (tripId: string): string[] => tripKey(tripId, 'plan');
 
-const planQuery = (tripId: string) =>
-  queryOptions({
-    queryKey: planKey(tripId),
-    queryFn: () => callApi<Plan>({ url: `/trips/${tripId}/plan` }),
-  });
+export const planQuery = (
+  tripId: string,
+): { queryKey: string[]; queryFn: () => Promise<Plan> } => ({
+  queryKey: planKey(tripId),
+  queryFn: () => callApi<Plan>({ url: `/trips/${tripId}/plan` }),
+});
 
 export const usePlan = (tripId: string): UseQueryResult<Plan> => useQuery(planQuery(tripId));
 

@@ -15,7 +15,8 @@ import {
 } from '@tanstack/react-query';
 import { useUserId } from '../stores/session';
 import { callApi } from './client';
-import { ACCOUNT, tripKey } from './queryClient';
+import { planQuery } from './plan';
+import { ACCOUNT } from './queryClient';
 import { updateQuery } from './updateQuery';
 
 const SWITCHES = [ACCOUNT, 'reminders'];
@@ -51,8 +52,7 @@ const plansOnly = (results: { data?: Plan }[]): (Plan | undefined)[] =>
 export function useNudgedPlans(tripIds: string[]): (Plan | undefined)[] {
   return useQueries({
     queries: tripIds.map(tripId => ({
-      queryKey: tripKey(tripId, 'plan'),
-      queryFn: () => callApi<Plan>({ url: `/trips/${tripId}/plan` }),
+      ...planQuery(tripId),
       staleTime: 5 * MINUTE_MS,
     })),
     combine: plansOnly,
