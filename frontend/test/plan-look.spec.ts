@@ -42,7 +42,11 @@ for (const [width, sized] of [
       await expectSound(page, 'empty', button(page, 'Generate'));
       await button(page, 'Generate').click();
       await expectSound(page, 'generated', button(page, 'Rebuild all'));
-      await expectSound(page, 'today', page.getByTestId(/^day-\d$/).getByText('Today'));
+      await expectSound(
+        page,
+        'today',
+        page.getByTestId(/^day-\d$/).getByText('Today', { exact: true }),
+      );
 
       await typeInSlot(page, 2, 'morning', { title: 'Zoo '.repeat(30), notes: 'Pandas first' });
       await button(page, 'Save').click();
